@@ -1,0 +1,25 @@
+import type { Services } from '../services/types';
+import { createDatabase, type Database } from './database';
+import { migrateDatabase } from './migrate';
+
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA recursive_triggers = ON;
+`;
+
+/** Opens and migrates the database. On failure the file is closed unchanged. */
+export async function openDatabase(
+  services: Pick<Services, 'sqlite' | 'clock' | 'crypto'>,
+): Promise<Database> {
+  const connection = await services.sqlite.open();
+  try {
+    await migrateDatabase(connection);
+    await connection.execute(CONNECTION_SETTINGS);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return createDatabase(connection, services.clock, services.crypto.generateId);
+}

@@ -1,0 +1,3 @@
+export * from './editable';
+export * from './local';
+export * from './purchases';
