@@ -1,0 +1,32 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors, typography } from '../../config/theme';
+import { LANGUAGE_NAMES } from '../../constants/languages';
+import { useFontFamily } from '../../hooks/useFontFamily';
+import { useLanguage } from '../../hooks/useLanguage';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/**
+ * A text input in the app's font. The font follows the language and never the value, because restyling an input
+ * ends an input method's composition.
+ */
+export function Input({ style, ...props }: InputProps): ReactElement {
+  const fontFamily = useFontFamily(LANGUAGE_NAMES[useLanguage()], typography.input.weight);
+  return (
+    <TextInput placeholderTextColor={colors.muted} {...props} style={[styles.input, { fontFamily }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    fontSize: typography.input.size,
+    color: colors.text,
+    includeFontPadding: false,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

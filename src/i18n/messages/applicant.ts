@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const applicant = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });

@@ -1,0 +1,48 @@
+import { defineMessages } from '../defineMessages';
+
+export const shop = defineMessages({
+  en: {
+    title: 'Shop profile',
+    name: 'Shop name',
+    licenseAuthority: 'Issuing commission',
+    licenseNo: 'Dealer license number',
+    address: 'Shop address',
+    nameRequired: 'Enter the shop name',
+    licenseNoRequired: 'Enter the license number',
+    addressRequired: 'Enter the shop address',
+    licenseNoUnusual: 'A license number usually has 12 digits. Check it against the license.',
+  },
+  ja: {
+    title: '店舗情報',
+    name: '店舗名',
+    licenseAuthority: '許可した公安委員会',
+    licenseNo: '古物商許可番号',
+    address: '所在地',
+    nameRequired: '店舗名を入力してください',
+    licenseNoRequired: '許可番号を入力してください',
+    addressRequired: '所在地を入力してください',
+    licenseNoUnusual: '許可番号は通常12桁です。許可証をご確認ください。',
+  },
+  'zh-Hans': {
+    title: '店铺信息',
+    name: '店铺名称',
+    licenseAuthority: '发证公安委员会',
+    licenseNo: '古物商许可证号',
+    address: '店铺地址',
+    nameRequired: '请输入店铺名称',
+    licenseNoRequired: '请输入许可证号',
+    addressRequired: '请输入店铺地址',
+    licenseNoUnusual: '许可证号通常为12位数字，请核对许可证。',
+  },
+  vi: {
+    title: 'Thông tin cửa hàng',
+    name: 'Tên cửa hàng',
+    licenseAuthority: 'Ủy ban cấp phép',
+    licenseNo: 'Số giấy phép kinh doanh đồ cũ',
+    address: 'Địa chỉ cửa hàng',
+    nameRequired: 'Hãy nhập tên cửa hàng',
+    licenseNoRequired: 'Hãy nhập số giấy phép',
+    addressRequired: 'Hãy nhập địa chỉ cửa hàng',
+    licenseNoUnusual: 'Số giấy phép thường có 12 chữ số. Hãy đối chiếu với giấy phép.',
+  },
+});

@@ -1,0 +1,65 @@
+import type { ParseKeys } from 'i18next';
+import type { Language } from '../constants/languages';
+import { applicant } from './messages/applicant';
+import { appraisals } from './messages/appraisals';
+import { billing } from './messages/billing';
+import { common } from './messages/common';
+import { completion } from './messages/completion';
+import { consent } from './messages/consent';
+import { consentClauses } from './messages/consentClauses';
+import { customerForm } from './messages/customerForm';
+import { customerStep } from './messages/customerStep';
+import { customers } from './messages/customers';
+import { documents } from './messages/documents';
+import { editor } from './messages/editor';
+import { errors } from './messages/errors';
+import { ledger } from './messages/ledger';
+import { onboarding } from './messages/onboarding';
+import { photos } from './messages/photos';
+import { pin } from './messages/pin';
+import { quote } from './messages/quote';
+import { settings } from './messages/settings';
+import { shop } from './messages/shop';
+import { terms } from './messages/terms';
+import { transactionDetail } from './messages/transactionDetail';
+import { transactions } from './messages/transactions';
+
+const SECTIONS = {
+  applicant,
+  appraisals,
+  billing,
+  common,
+  completion,
+  consent,
+  consentClauses,
+  customerForm,
+  customerStep,
+  customers,
+  documents,
+  editor,
+  errors,
+  ledger,
+  onboarding,
+  photos,
+  pin,
+  quote,
+  settings,
+  shop,
+  terms,
+  transactionDetail,
+  transactions,
+};
+
+type EnglishMessages = { [Name in keyof typeof SECTIONS]: (typeof SECTIONS)[Name]['en'] };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: EnglishMessages };
+  }
+}
+
+export type MessageKey = ParseKeys;
+
+export function getMessages(language: Language): Record<string, object> {
+  return Object.fromEntries(Object.entries(SECTIONS).map(([name, section]) => [name, section[language]]));
+}
