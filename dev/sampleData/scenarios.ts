@@ -1,0 +1,32 @@
+import { FREE_APPRAISAL_LIMIT } from '../../src/constants/limits';
+import type { WriteContext } from '../../src/db/database';
+import { getInstallation } from '../../src/db/installation';
+import { openDatabase } from '../../src/db/openDatabase';
+import { prepareInstallation } from '../../src/providers/runtime';
+import type { Services } from '../../src/services/types';
+import { seedAppraisal, seedShop } from './builders';
+import { seedDemoShop } from './demoShop';
+
+async function seedShopAtFreeLimit(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  for (let index = 0; index < FREE_APPRAISAL_LIMIT; index++) await seedAppraisal(context);
+}
+
+const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
+  demo: seedDemoShop,
+  emptyShop: seedShop,
+  freeLimit: seedShopAtFreeLimit,
+};
+
+/** Fills a device that has not been onboarded. Any other device is left as it is. */
+export async function seedScenario(services: Services, scenarioName: string): Promise<void> {
+  const seed = SCENARIOS[scenarioName];
+  if (!seed)
+    throw new Error(
+      `Unknown scenario "${scenarioName}"; expected one of ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  const database = await openDatabase(services);
+  await prepareInstallation(database, services);
+  if ((await getInstallation(database.reader)).deviceRole === null) await database.write(seed);
+  await database.close();
+}

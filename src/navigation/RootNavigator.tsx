@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { QueryFallback } from '../components/ui/QueryFallback';
+import { colors } from '../config/theme';
+import { ApplicantGate } from '../features/applicant/components/ApplicantGate';
+import { AppraisalEditorScreen } from '../features/appraisals/screens/AppraisalEditorScreen';
+import { QuoteScreen } from '../features/appraisals/screens/QuoteScreen';
+import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
+import { ShopSetupScreen } from '../features/onboarding/screens/ShopSetupScreen';
+import { WelcomeScreen } from '../features/onboarding/screens/WelcomeScreen';
+import { CompletionScreen } from '../features/purchase/screens/CompletionScreen';
+import { ConsentScreen } from '../features/purchase/screens/ConsentScreen';
+import { CustomerStepScreen } from '../features/purchase/screens/CustomerStepScreen';
+import { TransactionDetailScreen } from '../features/transactions/screens/TransactionDetailScreen';
+import { useDeviceRole } from '../hooks/useDeviceRole';
+import { TabNavigator } from './TabNavigator';
+import type { StackRoutes } from './types';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
+
+function OnboardingStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function ShopStack(): ReactElement {
+  return (
+    <ApplicantGate>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="AppraisalEditor" component={AppraisalEditorScreen} />
+        <Stack.Screen name="Quote" component={QuoteScreen} />
+        <Stack.Screen name="CustomerStep" component={CustomerStepScreen} />
+        <Stack.Screen name="Consent" component={ConsentScreen} />
+        <Stack.Screen name="Completion" component={CompletionScreen} />
+        <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Navigator>
+    </ApplicantGate>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const deviceRole = useDeviceRole();
+  if (deviceRole.data === undefined) return <QueryFallback query={deviceRole} />;
+  const isOnboarded = deviceRole.data !== null;
+  return (
+    <NavigationContainer
+      key={String(isOnboarded)}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+    >
+      {isOnboarded ? <ShopStack /> : <OnboardingStack />}
+    </NavigationContainer>
+  );
+}

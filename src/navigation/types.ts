@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Appraisals: undefined;
+  Transactions: undefined;
+  Ledger: undefined;
+  Customers: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  ShopSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without `appraisalId`, the first save creates the appraisal. */
+  AppraisalEditor: { appraisalId?: string } | undefined;
+  Quote: { appraisalId: string };
+  CustomerStep: { appraisalId: string };
+  Consent: { appraisalId: string };
+  Completion: { appraisalId: string };
+  TransactionDetail: { transactionId: string; isJustCompleted?: boolean };
+  Paywall: undefined;
+};
+
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
