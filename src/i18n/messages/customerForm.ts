@@ -2,6 +2,15 @@ import { defineMessages } from '../defineMessages';
 
 export const customerForm = defineMessages({
   en: {
+    notEntered: 'Not entered',
+    picker: {
+      title: 'Choose a customer',
+      search: 'Name, kana or phone',
+      create: 'Add “{{name}}” as a new customer',
+      empty: 'No customers yet. Type a name to add the first.',
+      noResults: 'No customer matches this search.',
+      truncated: 'Showing the newest matches. Type more to narrow them down.',
+    },
     year: 'Birth year',
     month: 'Month',
     day: 'Day',
@@ -22,6 +31,15 @@ export const customerForm = defineMessages({
     },
   },
   ja: {
+    notEntered: '未入力',
+    picker: {
+      title: 'お客様を選択',
+      search: '氏名・フリガナ・電話番号',
+      create: '「{{name}}」を新規登録',
+      empty: 'お客様はまだ登録されていません。氏名を入力すると登録できます。',
+      noResults: '該当するお客様はいません。',
+      truncated: '新しい順に一部を表示しています。入力して絞り込んでください。',
+    },
     year: '生まれ年',
     month: '月',
     day: '日',
@@ -42,6 +60,15 @@ export const customerForm = defineMessages({
     },
   },
   'zh-Hans': {
+    notEntered: '未填写',
+    picker: {
+      title: '选择客户',
+      search: '姓名、假名或电话',
+      create: '将“{{name}}”添加为新客户',
+      empty: '还没有客户。输入姓名即可添加。',
+      noResults: '没有符合条件的客户。',
+      truncated: '仅显示最新的结果。请继续输入以缩小范围。',
+    },
     year: '出生年',
     month: '月',
     day: '日',
@@ -62,6 +89,15 @@ export const customerForm = defineMessages({
     },
   },
   vi: {
+    notEntered: 'Chưa nhập',
+    picker: {
+      title: 'Chọn khách hàng',
+      search: 'Tên, kana hoặc số điện thoại',
+      create: 'Thêm “{{name}}” làm khách hàng mới',
+      empty: 'Chưa có khách hàng. Nhập tên để thêm người đầu tiên.',
+      noResults: 'Không có khách hàng nào phù hợp.',
+      truncated: 'Chỉ hiện các kết quả mới nhất. Nhập thêm để thu hẹp.',
+    },
     year: 'Năm sinh',
     month: 'Tháng',
     day: 'Ngày',

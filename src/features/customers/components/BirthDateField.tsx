@@ -8,9 +8,9 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useToday';
 import type { MessageKey } from '../../../i18n/resources';
-import { calculateAge, formatEraYear, parseBirthDate } from '../../../utils/birthDate';
-import { formatDate } from '../../../utils/formatDate';
+import { calculateAge, parseBirthDate } from '../../../utils/birthDate';
 import type { CustomerFormValues } from '../rules/customerForm';
+import { describeBirthDate } from '../rules/describeBirthDate';
 
 export function BirthDateField(): ReactElement {
   const { t } = useTranslation();
@@ -24,12 +24,8 @@ export function BirthDateField(): ReactElement {
   const sharedProps = { error: null, isInvalid: Boolean(errorKey), dependentName: 'birthDate.year' };
   const summary =
     birthDate && birthDate <= today
-      ? [
-          formatDate(birthDate, language),
-          formatEraYear(birthDate),
-          t('common.age', { age: calculateAge(birthDate, today) }),
-        ]
-      : [];
+      ? describeBirthDate(birthDate, calculateAge(birthDate, today), language)
+      : null;
 
   return (
     <Column gap="xs">
@@ -60,7 +56,7 @@ export function BirthDateField(): ReactElement {
           containerStyle={styles.part}
         />
       </Row>
-      <FieldMessage error={errorKey && t(errorKey)} hint={summary.filter(Boolean).join(' · ')} />
+      <FieldMessage error={errorKey && t(errorKey)} hint={summary} />
     </Column>
   );
 }

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FieldMessage } from '../../../components/forms/Field';
+import { Column } from '../../../components/layout/Stack';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { Button } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
+import { QueryFallback } from '../../../components/ui/QueryFallback';
+import { RecordCard } from '../../../components/ui/RecordCard';
+import { SearchField } from '../../../components/ui/SearchField';
+import { Text } from '../../../components/ui/Text';
+import { FIRST_PAGE } from '../../../db/paging';
+import { useAction } from '../../../hooks/useAction';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { useSettings } from '../../../providers/RuntimeContext';
+import { cleanText } from '../../../utils/cleanText';
+import { formatDate } from '../../../utils/formatDate';
+import { formatPhone } from '../../../utils/phone';
+import { createCustomer, listCustomers } from '../repository/customerRepository';
+
+/** Matches a blank query and any part of a phone number, neither of which is a name. */
+const PHONE_QUERY_PATTERN = /^[\d\s+()ー\u2010-\u2015\u2212-]*$/;
+/** Keeps the search field still while the number of results changes. */
+const RESULTS_MIN_HEIGHT = 360;
+
+interface CustomerPickerSheetProps {
+  /** The caller unmounts the sheet. If the result is a promise, the sheet shows its rejection. */
+  onSelect: (customerId: string) => unknown;
+  onClose: () => void;
+}
+
+/** Finds a customer by name, kana or phone, or creates one with the typed name. Shown while mounted. */
+export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const inputLang = useSettings((settings) => settings.defaultApplicantLanguage);
+  const [query, setQuery] = useState('');
+  const matches = useDatabaseQuery(['customerPicker', query], (db) => listCustomers(db, query, FIRST_PAGE));
+  const addCustomer = useDatabaseWrite(createCustomer);
+  const name = cleanText(query);
+  const select = useAction(async (customerId?: string) => {
+    await onSelect(customerId ?? (await addCustomer({ name, inputLang })));
+  }, 'inline');
+  const customers = matches.error ? undefined : matches.data;
+
+  return (
+    <BottomSheet title={t('customerForm.picker.title')} onClose={onClose}>
+      <SearchField label={t('customerForm.picker.search')} value={query} onChangeText={setQuery} />
+      <FieldMessage error={select.errorMessage} />
+      <Column style={styles.results}>
+        {!PHONE_QUERY_PATTERN.test(name.normalize('NFKC')) && (
+          <Button
+            label={t('customerForm.picker.create', { name })}
+            variant="link"
+            icon="person-add-outline"
+            isCompact
+            onPress={() => select.run()}
+          />
+        )}
+        {!customers && <QueryFallback query={matches} />}
+        {customers?.map((customer) => (
+          <RecordCard
+            key={customer.id}
+            icon="person-outline"
+            title={customer.name}
+            details={[
+              customer.kana ?? '',
+              [customer.birthDate && formatDate(customer.birthDate, language), formatPhone(customer.phone)]
+                .filter(Boolean)
+                .join(' · '),
+            ]}
+            trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+            onPress={() => select.run(customer.id)}
+          />
+        ))}
+        {customers?.length === 0 && (
+          <Text color="muted" align="center">
+            {t(name ? 'customerForm.picker.noResults' : 'customerForm.picker.empty')}
+          </Text>
+        )}
+        {customers?.length === FIRST_PAGE.limit && <FieldMessage hint={t('customerForm.picker.truncated')} />}
+      </Column>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ results: { minHeight: RESULTS_MIN_HEIGHT } });
