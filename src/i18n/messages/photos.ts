@@ -1,3 +1,52 @@
 import { defineMessages } from '../defineMessages';
 
-export const photos = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
+export const photos = defineMessages({
+  en: {
+    open: 'Photo {{number}}',
+    position: 'Photo {{number}} of {{total}}',
+    missing: 'This photo is not on this device',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    add: 'Add photo',
+    camera: 'Take a photo',
+    library: 'Choose from library',
+    remove: 'Remove photo',
+    denied: 'Camera or photo access is off',
+  },
+  ja: {
+    open: '写真{{number}}',
+    position: '写真 {{number}}/{{total}}',
+    missing: 'この写真はこの端末にありません',
+    previous: '前の写真',
+    next: '次の写真',
+    add: '写真を追加',
+    camera: '写真を撮る',
+    library: 'ライブラリから選ぶ',
+    remove: '写真を削除',
+    denied: 'カメラまたは写真へのアクセスがオフです',
+  },
+  'zh-Hans': {
+    open: '照片{{number}}',
+    position: '照片 {{number}}/{{total}}',
+    missing: '此照片不在本设备上',
+    previous: '上一张',
+    next: '下一张',
+    add: '添加照片',
+    camera: '拍照',
+    library: '从相册选择',
+    remove: '删除照片',
+    denied: '相机或照片权限已关闭',
+  },
+  vi: {
+    open: 'Ảnh {{number}}',
+    position: 'Ảnh {{number}}/{{total}}',
+    missing: 'Ảnh này không có trên thiết bị',
+    previous: 'Ảnh trước',
+    next: 'Ảnh sau',
+    add: 'Thêm ảnh',
+    camera: 'Chụp ảnh',
+    library: 'Chọn từ thư viện',
+    remove: 'Xóa ảnh',
+    denied: 'Quyền dùng máy ảnh hoặc ảnh đang tắt',
+  },
+});
