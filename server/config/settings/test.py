@@ -1,0 +1,3 @@
+from config.settings.development import *  # noqa: F403
+
+DEBUG = False
