@@ -24,6 +24,7 @@ export const colors = {
   text: '#1E293B',
   secondary: '#475569',
   muted: '#566579',
+  ink: '#000000',
   scrim: 'rgba(15, 23, 42, 0.55)',
   transparent: 'transparent',
 } as const;

@@ -11,7 +11,7 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 import { Page, type PageProps } from './Page';
 import { StepProgress, type PurchaseStep } from './StepProgress';
 
-interface ScreenProps extends Omit<PageProps, 'header'> {
+interface ScreenHeaderProps {
   title: string;
   /** An `IconButton` at the right of the title. */
   headerAction?: ReactNode;
@@ -19,12 +19,14 @@ interface ScreenProps extends Omit<PageProps, 'header'> {
   onBack?: () => unknown;
 }
 
-/** A pushed screen, with a white header and Back. */
-export function Screen({ title, headerAction, step, onBack, ...pageProps }: ScreenProps): ReactElement {
+type ScreenProps = ScreenHeaderProps & Omit<PageProps, 'header'>;
+
+/** The white header with Back. */
+export function ScreenHeader({ title, headerAction, step, onBack }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const header = (
+  return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <FocusedStatusBar style="dark" />
       <View style={styles.bar}>
@@ -44,6 +46,11 @@ export function Screen({ title, headerAction, step, onBack, ...pageProps }: Scre
       {step && <StepProgress step={step} />}
     </View>
   );
+}
+
+/** A pushed screen: a `Page` with a `ScreenHeader`. */
+export function Screen({ title, headerAction, step, onBack, ...pageProps }: ScreenProps): ReactElement {
+  const header = <ScreenHeader title={title} headerAction={headerAction} step={step} onBack={onBack} />;
   return <Page {...pageProps} header={header} />;
 }
 
