@@ -1,6 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { PendingScreen, Screen } from '../../../components/layout/Screen';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
+import { Row } from '../../../components/layout/Stack';
+import { Amount } from '../../../components/ui/Amount';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import type { ScreenProps } from '../../../navigation/types';
+import { calculateTotal, countItems } from '../../../utils/totals';
+import { CompletionSellerCard } from '../components/CompletionSellerCard';
+import { LineList } from '../components/LineList';
+import { PaymentFields } from '../components/PaymentFields';
+import { PurchaseMenuButton } from '../components/PurchaseMenuButton';
+import { useCompletion } from '../hooks/useCompletion';
+import { getUnfinishedPurchase, type UnfinishedPurchase } from '../repository/transactionRepository';
+import { isConsentCurrent } from '../rules/completionChecks';
 
-export function CompletionScreen(): ReactElement {
-  return <Screen title="CompletionScreen">{null}</Screen>;
+function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { paymentForm, correction, complete } = useCompletion(purchase);
+  const { appraisal, activeLines, customer, transaction } = purchase;
+  const hasConsent = isConsentCurrent(transaction.consent, customer.id, activeLines);
+
+  // A reset discards an earlier Consent screen, whose pad still holds the outdated signature.
+  function restartConsent(): void {
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Tabs' }, { name: 'Consent', params: { appraisalId: appraisal.id } }],
+    });
+  }
+
+  const footer = (
+    <>
+      <Row justify="space-between" isWrapping>
+        <Text variant="small" color="secondary">
+          {`${t('common.total')} · ${t('common.itemCount', { count: countItems(activeLines) })}`}
+        </Text>
+        <Amount variant="largeAmount" value={calculateTotal(activeLines)} testID="completion-total" />
+      </Row>
+      {hasConsent ? (
+        <Button label={t('completion.submit')} isLoading={complete.isRunning} onPress={complete.run} />
+      ) : (
+        <Button label={t('completion.takeConsent')} onPress={restartConsent} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('completion.title')}
+      step="complete"
+      headerAction={!correction.hasUnsavedInput && <PurchaseMenuButton appraisalId={appraisal.id} />}
+      footer={footer}
+    >
+      {!hasConsent && <Banner tone="warning" message={t('errors.consentOutdated')} />}
+      <CompletionSellerCard purchase={purchase} correction={correction} />
+      <SectionTitle title={t('terms.field.paymentMethod')} />
+      <PaymentFields form={paymentForm} />
+      <SectionTitle title={t('completion.items')} />
+      <Card>
+        <LineList lines={activeLines} />
+      </Card>
+      <Banner tone="info" icon="lock-closed-outline" message={t('completion.lockNotice')} />
+    </Screen>
+  );
+}
+
+export function CompletionScreen({ route }: ScreenProps<'Completion'>): ReactElement {
+  const { t } = useTranslation();
+  const { appraisalId } = route.params;
+  const query = useDatabaseQuery(['completion', appraisalId], (db) => getUnfinishedPurchase(db, appraisalId));
+  if (!query.data) return <PendingScreen title={t('completion.title')} step="complete" query={query} />;
+  return <CompletionForm purchase={query.data} />;
 }

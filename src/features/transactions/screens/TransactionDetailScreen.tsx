@@ -1,6 +1,40 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { PendingScreen, Screen } from '../../../components/layout/Screen';
+import { getPurchase } from '../../../db/purchases';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import type { ScreenProps } from '../../../navigation/types';
+import { LineList } from '../../purchase/components/LineList';
+import { ConsentSection } from '../components/ConsentSection';
+import { DetailSection } from '../components/DetailSection';
+import { NextActions } from '../components/NextActions';
+import { PaymentSection } from '../components/PaymentSection';
+import { PurchaseOverview } from '../components/PurchaseOverview';
+import { SellerSection } from '../components/SellerSection';
+import { VerificationSection } from '../components/VerificationSection';
+import { VoidNotice } from '../components/VoidNotice';
 
-export function TransactionDetailScreen(): ReactElement {
-  return <Screen title="TransactionDetailScreen">{null}</Screen>;
+export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { transactionId } = route.params;
+  const query = useDatabaseQuery(['transactionDetail', transactionId], (db) =>
+    getPurchase(db, transactionId),
+  );
+  const purchase = query.data;
+  if (!purchase || query.error) return <PendingScreen title={t('transactionDetail.title')} query={query} />;
+
+  const isJustCompleted = Boolean(route.params.isJustCompleted) && !purchase.void;
+  return (
+    <Screen title={t('transactionDetail.title')} footer={isJustCompleted && <NextActions />}>
+      <PurchaseOverview purchase={purchase} isJustCompleted={isJustCompleted} />
+      {purchase.void && <VoidNotice {...purchase.void} />}
+      <DetailSection title={t('transactionDetail.items')}>
+        <LineList lines={purchase.snapshot.lines} showPhotos />
+      </DetailSection>
+      <SellerSection customer={purchase.snapshot.customer} />
+      <VerificationSection verification={purchase.verification} />
+      <PaymentSection purchase={purchase} />
+      <ConsentSection purchase={purchase} />
+    </Screen>
+  );
 }

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useAction, type Action } from '../../../hooks/useAction';
+import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useServices } from '../../../providers/RuntimeContext';
+import { completePurchase, type Payment } from '../repository/completionRepository';
+import type { UnfinishedPurchase } from '../repository/transactionRepository';
+import { findMissingFields } from '../rules/completionChecks';
+import { paymentSchema, type PaymentFormValues } from '../rules/paymentForm';
+import { useCustomerCorrection, type CustomerCorrection } from './useCustomerCorrection';
+
+export type PaymentForm = UseFormReturn<PaymentFormValues, unknown, Payment>;
+
+interface Completion {
+  paymentForm: PaymentForm;
+  correction: CustomerCorrection;
+  complete: Action<[]>;
+}
+
+export function useCompletion({ appraisal, customer, transaction }: UnfinishedPurchase): Completion {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const writeCompletion = useDatabaseWrite(completePurchase);
+  const correction = useCustomerCorrection(customer);
+  const allowLeaving = useDiscardGuard(correction.hasUnsavedInput);
+  const paymentForm = useForm<PaymentFormValues, unknown, Payment>({
+    resolver: zodResolver(paymentSchema),
+    defaultValues: { paymentMethod: transaction.paymentMethod, bankAccount: customer.bankAccount ?? '' },
+    reValidateMode: 'onBlur',
+  });
+
+  /** Saves pending corrections, or asks for missing fields. Returns whether completion may go on. */
+  async function prepareCustomer(): Promise<boolean> {
+    if (correction.isOpen) return correction.save();
+    if (findMissingFields(customer).length === 0) return true;
+    correction.open();
+    return false;
+  }
+
+  async function submitPayment(payment: Payment): Promise<void> {
+    const transactionId = await writeCompletion(appraisal.id, payment);
+    haptics.notify('success');
+    allowLeaving();
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Tabs' },
+        { name: 'TransactionDetail', params: { transactionId, isJustCompleted: true } },
+      ],
+    });
+  }
+
+  const complete = useAction(async () => {
+    const notifyError = (): void => haptics.notify('error');
+    if (await prepareCustomer()) await paymentForm.handleSubmit(submitPayment, notifyError)();
+    else notifyError();
+  });
+
+  return { paymentForm, correction, complete };
+}
