@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '../../config/theme';
 import { Column, Row } from '../layout/Stack';
-import { Card } from './Card';
+import { Card, type SecondaryAction } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ interface RecordCardProps {
   /** An amount and a badge, or a chevron. */
   trailing?: ReactNode;
   onPress?: () => unknown;
+  secondaryAction?: SecondaryAction;
 }
 
 /** The list row of appraisals, transactions and customers. */
@@ -28,10 +29,11 @@ export function RecordCard({
   details,
   trailing,
   onPress,
+  secondaryAction,
 }: RecordCardProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} secondaryAction={secondaryAction}>
       <Row gap="md">
         {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconTile name={icon} tone={iconTone} />}
         <Column gap="none" isFlexible>
