@@ -1,3 +1,68 @@
 import { defineMessages } from '../defineMessages';
 
-export const billing = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
+export const billing = defineMessages({
+  en: {
+    title: 'Plans',
+    headline: 'Keep buying with Pro',
+    limitReached: 'You’ve used all {{limit}} free appraisals.',
+    recordsStay: 'Your existing appraisals, purchases and ledger stay usable on either plan.',
+    free: 'Free',
+    pro: 'Pro',
+    currentPlan: 'Your plan',
+    freeAllowance: '{{limit}} appraisals',
+    proAllowance: 'Unlimited appraisals',
+    features: {
+      documents: 'Quotes and documents',
+      ledger: 'Secondhand-goods ledger',
+      languages: 'Four languages',
+    },
+  },
+  ja: {
+    title: 'プラン',
+    headline: 'Proで査定を無制限に',
+    limitReached: '無料の査定{{limit}}件をすべて使いました。',
+    recordsStay: '作成済みの査定・取引・台帳は、どちらのプランでも引き続き使えます。',
+    free: '無料',
+    pro: 'Pro',
+    currentPlan: '利用中',
+    freeAllowance: '査定{{limit}}件まで',
+    proAllowance: '査定は無制限',
+    features: {
+      documents: '見積書・各種書類',
+      ledger: '古物台帳',
+      languages: '4言語に対応',
+    },
+  },
+  'zh-Hans': {
+    title: '方案',
+    headline: '升级 Pro，估价不限次数',
+    limitReached: '{{limit}} 次免费估价已全部用完。',
+    recordsStay: '无论使用哪种方案，已有的估价、交易和台账都可继续使用。',
+    free: '免费版',
+    pro: 'Pro',
+    currentPlan: '当前方案',
+    freeAllowance: '{{limit}} 次估价',
+    proAllowance: '估价不限次数',
+    features: {
+      documents: '报价单和各类单据',
+      ledger: '旧货台账',
+      languages: '支持四种语言',
+    },
+  },
+  vi: {
+    title: 'Gói sử dụng',
+    headline: 'Định giá không giới hạn với Pro',
+    limitReached: 'Bạn đã dùng hết {{limit}} lượt định giá miễn phí.',
+    recordsStay: 'Các phiếu định giá, giao dịch và sổ đã có vẫn dùng được ở cả hai gói.',
+    free: 'Miễn phí',
+    pro: 'Pro',
+    currentPlan: 'Đang dùng',
+    freeAllowance: '{{limit}} lượt định giá',
+    proAllowance: 'Định giá không giới hạn',
+    features: {
+      documents: 'Báo giá và chứng từ',
+      ledger: 'Sổ đồ cũ',
+      languages: 'Bốn ngôn ngữ',
+    },
+  },
+});

@@ -1,6 +1,103 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../components/layout/Screen';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
+import { TabScreen } from '../../../components/layout/TabScreen';
+import { Button } from '../../../components/ui/Button';
+import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { FloatingButton } from '../../../components/ui/FloatingButton';
+import { NoResults } from '../../../components/ui/NoResults';
+import { PagedList } from '../../../components/ui/PagedList';
+import { SearchField } from '../../../components/ui/SearchField';
+import { useToday } from '../../../hooks/useToday';
+import { useShop } from '../../settings/hooks/useShop';
+import { AppraisalListCard } from '../components/AppraisalListCard';
+import { DailySummary } from '../components/DailySummary';
+import { useAppraisalList } from '../hooks/useAppraisalList';
+import { useAppraisalListActions } from '../hooks/useAppraisalListActions';
+import {
+  APPRAISAL_FILTERS,
+  type AppraisalFilter,
+  type AppraisalListRow,
+} from '../repository/appraisalListRepository';
 
 export function AppraisalsScreen(): ReactElement {
-  return <Screen title="AppraisalsScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const today = useToday();
+  const shop = useShop();
+  const [filter, setFilter] = useState<AppraisalFilter>('open');
+  const [searchQuery, setSearchQuery] = useState('');
+  const list = useAppraisalList({ filter, searchQuery });
+  const { startAppraisal, openAppraisal, confirmDeletion } = useAppraisalListActions();
+  const isSearching = searchQuery.trim() !== '';
+  const isFiltered = isSearching || filter !== 'open';
+  const hasFloatingButton = isFiltered || Boolean(list.error) || Boolean(list.data?.length);
+
+  function renderRow(row: AppraisalListRow, previousRow: AppraisalListRow | undefined): ReactElement {
+    const isInProgress = row.status === 'converted';
+    const isSectionStart = isInProgress !== (previousRow?.status === 'converted');
+    return (
+      <>
+        {isSectionStart && (
+          <SectionTitle
+            title={t(isInProgress ? 'terms.appraisalStatus.converted' : 'appraisals.waitingSection')}
+          />
+        )}
+        <AppraisalListCard
+          row={row}
+          today={today}
+          onOpen={() => openAppraisal(row)}
+          onDelete={() => confirmDeletion(row)}
+        />
+      </>
+    );
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (isSearching) return <NoResults />;
+    if (isFiltered) {
+      return (
+        <EmptyState
+          icon="funnel-outline"
+          tone="neutral"
+          title={t('appraisals.emptyFilter.title')}
+          message={t('appraisals.emptyFilter.message')}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="pricetags-outline"
+        title={t('appraisals.empty.title')}
+        message={t('appraisals.empty.message')}
+      >
+        <Button label={t('appraisals.new')} icon="add" onPress={startAppraisal} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('common.tabs.appraisals')}
+      overline={shop.data?.name}
+      summary={<DailySummary today={today} />}
+      controls={
+        <>
+          <SearchField label={t('appraisals.search')} value={searchQuery} onChangeText={setSearchQuery} />
+          <ChipGroup
+            isScrollable
+            options={APPRAISAL_FILTERS.map((value) => ({
+              value,
+              label: t(value === 'open' ? 'appraisals.open' : `terms.appraisalStatus.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      }
+    >
+      <PagedList query={list} renderRow={renderRow} emptyState={renderEmptyState()} />
+      {hasFloatingButton && <FloatingButton label={t('appraisals.new')} onPress={startAppraisal} />}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '../../../components/ui/Amount';
+import { Badge } from '../../../components/ui/Badge';
+import { RecordCard } from '../../../components/ui/RecordCard';
+import type { Tone } from '../../../config/theme';
+import { CATEGORY_ICONS } from '../../../constants/categoryIcons';
+import { countItems } from '../../../utils/totals';
+import type { AppraisalListRow } from '../repository/appraisalListRepository';
+import { isQuoteExpired } from '../rules/appraisalStatus';
+
+const STATUS_TONES = { draft: 'neutral', quoted: 'info', declined: 'error' } as const;
+
+interface AppraisalListCardProps {
+  row: AppraisalListRow;
+  today: string;
+  onOpen: () => unknown;
+  onDelete: () => unknown;
+}
+
+function getStatusBadge(row: AppraisalListRow, today: string, t: TFunction): { label: string; tone: Tone } {
+  if (row.status === 'converted') {
+    return row.transactionStatus
+      ? { label: t(`terms.transactionStatus.${row.transactionStatus}`), tone: 'success' }
+      : { label: t('appraisals.otherDevice'), tone: 'neutral' };
+  }
+  if (row.status === 'quoted' && isQuoteExpired(row.quoteValidUntil, today)) {
+    return { label: t('appraisals.expired'), tone: 'warning' };
+  }
+  return { label: t(`terms.appraisalStatus.${row.status}`), tone: STATUS_TONES[row.status] };
+}
+
+function describeLines(lines: AppraisalListRow['activeLines'], t: TFunction): string {
+  const itemCount = t('common.itemCount', { count: countItems(lines) });
+  const name = lines[0]?.name;
+  if (!name) return itemCount;
+  return `${itemCount} · ${lines.length > 1 ? t('appraisals.moreItems', { name }) : name}`;
+}
+
+export function AppraisalListCard({ row, today, onOpen, onDelete }: AppraisalListCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [firstLine] = row.activeLines;
+  return (
+    <RecordCard
+      icon={firstLine ? CATEGORY_ICONS[firstLine.category] : 'pricetag-outline'}
+      title={row.customerName || t('appraisals.noCustomer')}
+      details={[describeLines(row.activeLines, t), row.number]}
+      trailing={
+        <>
+          <Amount value={row.total} />
+          <Badge {...getStatusBadge(row, today, t)} />
+        </>
+      }
+      onPress={onOpen}
+      secondaryAction={
+        row.status === 'converted' ? undefined : { label: t('common.delete'), onActivate: onDelete }
+      }
+    />
+  );
+}
