@@ -40,6 +40,15 @@ export const tones = {
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 export type Tone = keyof typeof tones;
 
+/** Printed documents are greyscale. */
+export const paperColors = {
+  ink: '#111111',
+  secondaryInk: '#3F3F3F',
+  rule: '#A3A3A3',
+  shade: '#F2F2F2',
+  shadow: 'rgba(15, 23, 42, 0.2)',
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 12, card: 16, sheet: 24, panel: 28, full: 999 } as const;
 export const sizes = { touchTarget: 44, control: 48, button: 52, contentWidth: 640 } as const;
