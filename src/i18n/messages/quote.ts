@@ -1,3 +1,152 @@
 import { defineMessages } from '../defineMessages';
 
-export const quote = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
+export const quote = defineMessages({
+  en: {
+    title: 'Quote',
+    preview: 'Quote preview',
+    language: 'Language',
+    validUntil: 'Valid until',
+    editItems: 'Edit items',
+    proceed: 'Proceed to customer',
+    expired: {
+      notice: 'This quote has expired. Check the prices, then set a new date.',
+      title: 'Proceed with an expired quote?',
+      message: 'It was valid until {{date}}. Prices may have changed since then.',
+      confirm: 'Proceed at these prices',
+    },
+    decline: {
+      action: 'Declined',
+      title: 'Did the seller decline?',
+      message: 'The appraisal moves to Declined. You can reopen it from there.',
+      confirm: 'Mark as declined',
+      done: 'Marked as declined',
+    },
+    document: {
+      title: 'Purchase Quote',
+      number: 'Quote no.',
+      date: 'Appraised on',
+      greeting: 'Thank you for bringing in your items. We are pleased to offer the prices below.',
+      total: 'Our offer',
+      termsTitle: 'About this quote',
+      validity: 'These prices hold until {{date}}, provided that the items stay in the same condition.',
+      notContract:
+        'This quote is not a contract. The sale is made only when you consent and the purchase is completed.',
+      identityTitle: 'What to bring',
+      identity:
+        'Japanese law requires us to check your identity. Please bring a valid ID with your current address, such as a driver’s license, My Number card or residence card.',
+      passport: 'With a passport, please also bring a document that shows your address.',
+      minimumAge: 'We cannot buy from anyone under 18.',
+    },
+  },
+  ja: {
+    title: '見積書',
+    preview: '見積書のプレビュー',
+    language: '書類の言語',
+    validUntil: '有効期限',
+    editItems: '品物を編集',
+    proceed: 'お客様情報へ進む',
+    expired: {
+      notice: '有効期限が過ぎています。金額を確認し、期限を更新してください。',
+      title: '期限切れの見積で進めますか？',
+      message: '有効期限は{{date}}でした。相場が変わっている可能性があります。',
+      confirm: 'この金額で進める',
+    },
+    decline: {
+      action: '不成立',
+      title: '不成立にしますか？',
+      message: 'この査定は「不成立」に移ります。あとから再開できます。',
+      confirm: '不成立にする',
+      done: '不成立にしました',
+    },
+    document: {
+      title: '見積書',
+      number: '見積番号',
+      date: '査定日',
+      greeting:
+        'このたびは査定をご依頼いただき、誠にありがとうございます。\n下記のとおり、買取金額をお見積り申し上げます。',
+      total: 'お見積金額',
+      termsTitle: 'ご案内',
+      validity: '本見積の有効期限は{{date}}です。お品物の状態が変わった場合は、再査定となります。',
+      notContract:
+        '本書は売買契約書ではありません。お客様のご同意と買取手続きの完了をもって、契約が成立します。',
+      identityTitle: 'ご売却の際にお持ちいただくもの',
+      identity:
+        '古物営業法に基づき、ご本人確認を行います。現住所の記載された有効な本人確認書類（運転免許証、マイナンバーカード、在留カードなど）をお持ちください。',
+      passport: 'パスポートの場合は、現住所を確認できる書類もあわせてお持ちください。',
+      minimumAge: '18歳未満のお客様からは、お買取りできません。',
+    },
+  },
+  'zh-Hans': {
+    title: '报价单',
+    preview: '报价单预览',
+    language: '单据语言',
+    validUntil: '有效期至',
+    editItems: '编辑物品',
+    proceed: '填写顾客信息',
+    expired: {
+      notice: '报价已过期。请核对价格并更新有效期。',
+      title: '要按已过期的报价继续吗？',
+      message: '有效期至{{date}}，此后行情可能已有变化。',
+      confirm: '按此价格继续',
+    },
+    decline: {
+      action: '未成交',
+      title: '要标记为未成交吗？',
+      message: '此估价将移至“未成交”，之后可以重新打开。',
+      confirm: '标记为未成交',
+      done: '已标记为未成交',
+    },
+    document: {
+      title: '收购报价单',
+      number: '报价单号',
+      date: '估价日期',
+      greeting: '感谢您委托本店估价。现将收购价格报价如下。',
+      total: '报价总额',
+      termsTitle: '报价说明',
+      validity: '本报价有效期至{{date}}。物品状况如有变化，需重新估价。',
+      notContract: '本报价单并非买卖合同。经您同意并办完收购手续后，交易方告成立。',
+      identityTitle: '出售时请携带',
+      identity:
+        '根据日本《古物营业法》，本店须核验您的身份。请携带载有现住址的有效证件，如驾驶证、个人编号卡或在留卡。',
+      passport: '如使用护照，请另带可证明现住址的材料。',
+      minimumAge: '本店不向未满18周岁者收购物品。',
+    },
+  },
+  vi: {
+    title: 'Báo giá',
+    preview: 'Xem trước báo giá',
+    language: 'Ngôn ngữ',
+    validUntil: 'Hiệu lực đến',
+    editItems: 'Sửa mặt hàng',
+    proceed: 'Sang bước khách hàng',
+    expired: {
+      notice: 'Báo giá đã hết hạn. Hãy kiểm tra giá rồi chọn ngày mới.',
+      title: 'Tiếp tục với báo giá đã hết hạn?',
+      message: 'Báo giá có hiệu lực đến {{date}}. Giá có thể đã thay đổi.',
+      confirm: 'Tiếp tục với giá này',
+    },
+    decline: {
+      action: 'Từ chối',
+      title: 'Khách đã từ chối bán?',
+      message: 'Phiếu sẽ chuyển sang mục Đã từ chối. Bạn có thể mở lại sau.',
+      confirm: 'Đánh dấu đã từ chối',
+      done: 'Đã đánh dấu từ chối',
+    },
+    document: {
+      title: 'Báo giá thu mua',
+      number: 'Số báo giá',
+      date: 'Ngày định giá',
+      greeting: 'Cảm ơn Quý khách đã mang hàng đến định giá. Cửa hàng xin gửi giá thu mua như sau.',
+      total: 'Giá thu mua',
+      termsTitle: 'Lưu ý',
+      validity: 'Báo giá có hiệu lực đến hết ngày {{date}}, nếu tình trạng hàng không thay đổi.',
+      notContract:
+        'Báo giá này chưa phải là hợp đồng. Giao dịch chỉ được xác lập khi Quý khách đồng ý và hoàn tất thủ tục thu mua.',
+      identityTitle: 'Giấy tờ cần mang theo',
+      identity:
+        'Theo luật Nhật Bản, cửa hàng phải xác minh danh tính. Vui lòng mang giấy tờ còn hạn có ghi địa chỉ hiện tại, như bằng lái xe, thẻ My Number hoặc thẻ cư trú.',
+      passport: 'Nếu dùng hộ chiếu, vui lòng mang thêm giấy tờ có ghi địa chỉ.',
+      minimumAge: 'Cửa hàng không thu mua từ người dưới 18 tuổi.',
+    },
+  },
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../hooks/useAction';
+import { useServices } from '../../../providers/RuntimeContext';
+import type { FilePath } from '../../../services/types';
+import type { PrintableDocument } from '../rules/renderDocument';
+
+type OutputMethod = 'share' | 'print';
+
+export interface DocumentOutput {
+  share: () => Promise<void>;
+  print: () => Promise<void>;
+  runningMethod: OutputMethod | null;
+  /** The last attempt's failure, as user text. */
+  failure: { title: string; message: string; retry: () => Promise<void> } | null;
+}
+
+/** Shares `document` as a PDF in the cache directory, or prints it. One attempt runs at a time. */
+export function useDocumentOutput({ fileName, ...job }: PrintableDocument): DocumentOutput {
+  const { t } = useTranslation();
+  const { printer, sharing } = useServices();
+  const [lastMethod, setLastMethod] = useState<OutputMethod>('share');
+  const { run, isRunning, errorMessage } = useAction(async (method: OutputMethod) => {
+    setLastMethod(method);
+    if (method === 'print') return printer.print(job);
+    const path: FilePath = `cache/documents/${fileName}`;
+    await printer.writePdf(job, path);
+    await sharing.shareFile(path, 'application/pdf');
+  }, 'inline');
+
+  return {
+    share: () => run('share'),
+    print: () => run('print'),
+    runningMethod: isRunning ? lastMethod : null,
+    failure: errorMessage
+      ? { title: t(`documents.${lastMethod}Failed`), message: errorMessage, retry: () => run(lastMethod) }
+      : null,
+  };
+}
