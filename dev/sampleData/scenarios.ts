@@ -4,7 +4,7 @@ import { getInstallation } from '../../src/db/installation';
 import { openDatabase } from '../../src/db/openDatabase';
 import { prepareInstallation } from '../../src/providers/runtime';
 import type { Services } from '../../src/services/types';
-import { seedAppraisal, seedShop } from './builders';
+import { seedAppraisal, seedShop, seedUnfinishedPurchase } from './builders';
 import { seedDemoShop } from './demoShop';
 
 async function seedShopAtFreeLimit(context: WriteContext): Promise<void> {
@@ -12,10 +12,16 @@ async function seedShopAtFreeLimit(context: WriteContext): Promise<void> {
   for (let index = 0; index < FREE_APPRAISAL_LIMIT; index++) await seedAppraisal(context);
 }
 
+async function seedShopWithIncompleteSeller(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  await seedUnfinishedPurchase(context, 'consented', { customer: { occupation: '' } });
+}
+
 const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   demo: seedDemoShop,
   emptyShop: seedShop,
   freeLimit: seedShopAtFreeLimit,
+  incompleteSeller: seedShopWithIncompleteSeller,
 };
 
 /** Fills a device that has not been onboarded. Any other device is left as it is. */
