@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '../../../components/layout/Stack';
+import { Amount } from '../../../components/ui/Amount';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import type { ItemLine } from '../../../types/records';
+import { calculateTotal, countItems } from '../../../utils/totals';
+import { LineList } from '../../purchase/components/LineList';
+
+/** The quote's total, which opens its lines. */
+export function ApplicantQuote({ lines }: { lines: ItemLine[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const total = calculateTotal(lines);
+  return (
+    <>
+      <Card onPress={() => setIsOpen(true)}>
+        <Row>
+          <Column gap="none" isFlexible>
+            <Text variant="bodyStrong">{t('applicant.quote')}</Text>
+            <Text variant="caption" color="muted">
+              {t('common.itemCount', { count: countItems(lines) })}
+            </Text>
+          </Column>
+          <Amount value={total} />
+          <Icon name="chevron-forward" color="muted" />
+        </Row>
+      </Card>
+      {isOpen && (
+        <BottomSheet title={t('applicant.quote')} onClose={() => setIsOpen(false)}>
+          <LineList lines={lines} />
+          <Row justify="space-between" isWrapping>
+            <Text color="secondary">{t('common.total')}</Text>
+            <Amount value={total} variant="largeAmount" />
+          </Row>
+        </BottomSheet>
+      )}
+    </>
+  );
+}
