@@ -1,23 +1,9 @@
 import { Suspense, use, type ReactElement } from 'react';
 import { App } from '../App';
-import type { Services } from '../src/services/types';
-import { seedScenario } from './sampleData/scenarios';
-import { createBrowserServices } from './standIns/browserServices';
-import type { Faults } from './standIns/faults';
+// Metro resolves this per platform, so the browser never imports a native-only package.
+import { prepareServices } from './prepareServices';
 
-/** `?scenario=demo` seeds sample data, and `?faults={…}` sets the initial fault switches. */
-async function prepareBrowserServices(): Promise<Services> {
-  const parameters = new URLSearchParams(window.location.search);
-  const faults: Faults = {};
-  const services = createBrowserServices(faults);
-  const scenarioName = parameters.get('scenario');
-  if (scenarioName) await seedScenario(services, scenarioName);
-  Object.assign(faults, JSON.parse(parameters.get('faults') ?? '{}'));
-  Object.assign(window, { mekiki: { faults } });
-  return services;
-}
-
-const servicesPromise = prepareBrowserServices();
+const servicesPromise = prepareServices();
 
 function PreparedApp(): ReactElement {
   return <App services={use(servicesPromise)} />;

@@ -1,11 +1,6 @@
 const { expo } = require('../app.json');
 
-module.exports = {
-  name: expo.name,
-  slug: expo.slug,
-  version: expo.version,
-  orientation: expo.orientation,
-  userInterfaceStyle: expo.userInterfaceStyle,
-  platforms: [...expo.platforms, 'web'],
-  web: { output: 'single' },
-};
+// The app's configuration, with asset paths made relative to this directory.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+
+module.exports = { ...config, platforms: [...config.platforms, 'web'], web: { output: 'single' } };

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
+import type { Services } from '../types';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { expoCrypto } from './crypto';
+import { expoFiles } from './files';
+import { expoHaptics } from './haptics';
+import { HtmlViewer } from './HtmlViewer';
+import { IosDatePicker } from './IosDatePicker';
+import { expoPhotoPicker } from './photoPicker';
+import { expoPrinter } from './printer';
+import { expoScreenLock } from './screenLock';
+import { expoSecureStorage } from './secureStorage';
+import { expoSharing } from './sharing';
+import { svgSignatureRenderer } from './signatureRenderer';
+import { expoSqlite } from './sqlite';
+import { expoSystem } from './system';
+
+/** Call before the first render. The splash screen then stays until `system.hideSplashScreen`. */
+export function createExpoServices(): Services {
+  void preventAutoHideAsync();
+  return {
+    sqlite: expoSqlite,
+    clock: { now: () => new Date() },
+    crypto: expoCrypto,
+    settingsStorage: AsyncStorage,
+    secureStorage: expoSecureStorage,
+    files: expoFiles,
+    printer: expoPrinter,
+    sharing: expoSharing,
+    photoPicker: expoPhotoPicker,
+    signatureRenderer: svgSignatureRenderer,
+    screenLock: expoScreenLock,
+    haptics: expoHaptics,
+    system: expoSystem,
+    views: { DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker, HtmlViewer },
+  };
+}
