@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SwitchField } from '../../../../components/forms/SwitchField';
+import { Field } from '../../../../components/forms/Field';
+import { TextField } from '../../../../components/forms/TextField';
+import { Row } from '../../../../components/layout/Stack';
+import { ChipGroup } from '../../../../components/ui/ChipGroup';
+import { CONDITIONS } from '../../../../constants/enums';
+import { useLanguage } from '../../../../hooks/useLanguage';
+import { formatYen } from '../../../../utils/formatYen';
+import { useEditorActions } from '../../hooks/useEditor';
+import { useEditorInput } from '../../hooks/useEditorInput';
+import type { LineDraft } from '../../rules/appraisalDraft';
+import { QuantityStepper } from './QuantityStepper';
+
+export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { updateLine } = useEditorActions();
+  const unitPrice = useEditorInput(line, 'unitPrice');
+  return (
+    <>
+      <Row gap="md" align="flex-start" isWrapping>
+        <QuantityStepper line={line} containerStyle={styles.quantity} />
+        <TextField
+          {...unitPrice}
+          label={t('terms.field.unitPrice')}
+          placeholder={formatYen(0, language)}
+          inputMode="numeric"
+          returnKeyType="done"
+          containerStyle={styles.price}
+          style={styles.priceInput}
+        />
+      </Row>
+      <Field label={t('terms.field.condition')}>
+        <ChipGroup
+          options={CONDITIONS.map((value) => ({ value, label: t(`terms.condition.${value}`) }))}
+          value={line.values.condition}
+          onChange={(condition) => updateLine(line.key, () => ({ condition }))}
+        />
+      </Field>
+      <SwitchField
+        label={t('editor.taxExempt')}
+        value={line.values.taxExempt}
+        onChange={(taxExempt) => updateLine(line.key, () => ({ taxExempt }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { flexGrow: 1, flexBasis: 144 },
+  price: { flexGrow: 1, flexBasis: 120 },
+  priceInput: { textAlign: 'right' },
+});
