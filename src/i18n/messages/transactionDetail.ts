@@ -53,7 +53,7 @@ export const transactionDetail = defineMessages({
     title: 'Chi tiết giao dịch',
     completed: 'Đã hoàn tất thu mua',
     recorded: 'Đã ghi vào sổ đồ cũ',
-    viewLedger: 'Xem sổ đồ cũ',
+    viewLedger: 'Xem sổ',
     items: 'Sản phẩm',
     seller: 'Người bán',
     verification: 'Xác minh danh tính',

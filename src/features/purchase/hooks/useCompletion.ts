@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useRef, type RefObject } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { useAction, type Action } from '../../../hooks/useAction';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useServices } from '../../../providers/RuntimeContext';
+import { AppError } from '../../../utils/AppError';
 import { completePurchase, type Payment } from '../repository/completionRepository';
 import type { UnfinishedPurchase } from '../repository/transactionRepository';
 import { findMissingFields } from '../rules/completionChecks';
@@ -17,11 +20,13 @@ interface Completion {
   paymentForm: PaymentForm;
   correction: CustomerCorrection;
   complete: Action<[]>;
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 export function useCompletion({ appraisal, customer, transaction }: UnfinishedPurchase): Completion {
   const navigation = useNavigation();
   const { haptics } = useServices();
+  const scrollRef = useRef<ScrollView>(null);
   const writeCompletion = useDatabaseWrite(completePurchase);
   const correction = useCustomerCorrection(customer);
   const allowLeaving = useDiscardGuard(correction.hasUnsavedInput);
@@ -40,7 +45,11 @@ export function useCompletion({ appraisal, customer, transaction }: UnfinishedPu
   }
 
   async function submitPayment(payment: Payment): Promise<void> {
-    const transactionId = await writeCompletion(appraisal.id, payment);
+    const transactionId = await writeCompletion(appraisal.id, payment).catch((error: unknown) => {
+      // The cause of a refusal and its remedy are at the top of the screen.
+      if (error instanceof AppError) scrollRef.current?.scrollTo({ y: 0 });
+      throw error;
+    });
     haptics.notify('success');
     allowLeaving();
     navigation.reset({
@@ -58,5 +67,5 @@ export function useCompletion({ appraisal, customer, transaction }: UnfinishedPu
     else notifyError();
   });
 
-  return { paymentForm, correction, complete };
+  return { paymentForm, correction, complete, scrollRef };
 }

@@ -23,7 +23,7 @@ import { isConsentCurrent } from '../rules/completionChecks';
 function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { paymentForm, correction, complete } = useCompletion(purchase);
+  const { paymentForm, correction, complete, scrollRef } = useCompletion(purchase);
   const { appraisal, activeLines, customer, transaction } = purchase;
   const hasConsent = isConsentCurrent(transaction.consent, customer.id, activeLines);
 
@@ -57,6 +57,7 @@ function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactEl
       step="complete"
       headerAction={!correction.hasUnsavedInput && <PurchaseMenuButton appraisalId={appraisal.id} />}
       footer={footer}
+      scrollRef={scrollRef}
     >
       {!hasConsent && <Banner tone="warning" message={t('errors.consentOutdated')} />}
       <CompletionSellerCard purchase={purchase} correction={correction} />
