@@ -7,7 +7,7 @@ import { PORTRAIT_WIDTH } from './pageGeometry';
 import type { Paragraph } from './paragraphs';
 import { buildTable, type Table, type TableCell, type TableColumn } from './table';
 
-const COLUMN_WIDTHS = { lineNumber: 33, condition: 64, quantity: 44, price: 86 };
+const COLUMN_WIDTHS = { lineNumber: 33, condition: 68, quantity: 44, price: 86 };
 const ITEM_COLUMN_WIDTH =
   PORTRAIT_WIDTH -
   COLUMN_WIDTHS.lineNumber -

@@ -36,8 +36,8 @@ export function renderStylesheet(orientation: Orientation): Html {
         font-size: ${POINTS_PER_REM}pt; color: ${paperColors.ink};
         -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact;
       }
-      [lang] { font-family: 'Helvetica Neue', Roboto, Arial, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; }
-      [lang='zh-Hans'] { font-family: 'Helvetica Neue', Roboto, Arial, 'PingFang SC', 'Noto Sans CJK SC', sans-serif; }
+      [lang] { font-family: 'Helvetica Neue', Roboto, 'Noto Sans', 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; }
+      [lang='zh-Hans'] { font-family: 'Helvetica Neue', Roboto, 'Noto Sans', 'PingFang SC', 'Noto Sans CJK SC', sans-serif; }
       p { white-space: pre-wrap; overflow-wrap: anywhere; }
       ${textRules}
       .small { color: ${paperColors.secondaryInk}; }
@@ -55,7 +55,7 @@ export function renderStylesheet(orientation: Orientation): Html {
       .addressee { margin-bottom: ${toCssLength(BOX_PADDING)}; border-bottom: 0.05rem solid; }
       .box { padding: ${toCssLength(BOX_PADDING)}; border: 0.05rem solid ${paperColors.rule}; }
       .box.total { border: 0.15rem solid; background: ${paperColors.shade}; }
-      table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+      table { width: calc(100% - 1px); table-layout: fixed; border-collapse: collapse; }
       th, td {
         padding: ${toCssLength(CELL_PADDING)}; border: 0.05rem solid ${paperColors.rule}; vertical-align: top;
       }
