@@ -151,3 +151,14 @@ test('a purchase started on another device is taken over after a confirmation', 
 
   await waitFor(async () => expect((await getAppraisal(database.reader, appraisalId)).status).toBe('quoted'));
 });
+
+test.each<[string, string, (context: WriteContext) => Promise<string>]>([
+  ['Quoted', 'Step 1 of 4: Quote', (context) => seedAppraisal(context, { isQuoted: true })],
+  ['Awaiting consent', 'Step 3 of 4: Consent', (context) => seedUnfinishedPurchase(context, 'consenting')],
+  ['Awaiting payment', 'Step 4 of 4: Complete', (context) => seedUnfinishedPurchase(context, 'consented')],
+])('a row marked %s opens %s', async (badgeLabel, expectedStep, seed) => {
+  await launchShop(seed);
+  await press(new RegExp(badgeLabel));
+
+  expect(await screen.findByLabelText(expectedStep)).toBeVisible();
+});

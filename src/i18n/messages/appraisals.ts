@@ -107,7 +107,7 @@ export const appraisals = defineMessages({
     today: 'Hôm nay · {{purchases}}',
     usage: 'Đã dùng {{usedCount}}/{{limit}}',
     usageLabel: 'Số lượt định giá miễn phí đã dùng',
-    noCustomer: 'Chưa có khách hàng',
+    noCustomer: 'Chưa có khách',
     moreItems: '{{name}}, v.v.',
     expired: 'Hết hạn',
     otherDevice: 'Ở máy khác',

@@ -58,7 +58,7 @@ export const billing = defineMessages({
     pro: 'Pro',
     currentPlan: 'Đang dùng',
     freeAllowance: '{{limit}} lượt định giá',
-    proAllowance: 'Định giá không giới hạn',
+    proAllowance: 'Không giới hạn lượt',
     features: {
       documents: 'Báo giá và chứng từ',
       ledger: 'Sổ đồ cũ',

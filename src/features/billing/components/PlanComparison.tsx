@@ -19,7 +19,7 @@ function PlanCard({ plan, isCurrent }: { plan: Plan; isCurrent: boolean }): Reac
   return (
     <Card style={[styles.card, plan === 'pro' && styles.highlighted]}>
       <Column gap="xs">
-        <Text role="heading" variant="tabTitle" color="title">
+        <Text role="heading" variant="header" color="title">
           {t(`billing.${plan}`)}
         </Text>
         <Text variant="bodyStrong" color={plan === 'pro' ? 'link' : 'secondary'} style={styles.allowance}>
