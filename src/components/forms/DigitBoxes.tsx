@@ -7,6 +7,7 @@ import { Text } from '../ui/Text';
 import { controlStyles, FieldMessage } from './Field';
 
 const NON_DIGIT_PATTERN = /[^0-9０-９]/g;
+const MAX_WIDTH_PER_DIGIT = 64;
 
 interface DigitBoxesProps {
   label: string;
@@ -34,7 +35,7 @@ export function DigitBoxes({ label, digitCount, value, error, ...props }: DigitB
   }
 
   return (
-    <Column>
+    <Column style={[styles.container, { maxWidth: digitCount * MAX_WIDTH_PER_DIGIT }]}>
       <Text variant="label" color="secondary" align="center">
         {label}
       </Text>
@@ -81,10 +82,10 @@ export function DigitBoxes({ label, digitCount, value, error, ...props }: DigitB
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  container: { width: '100%', alignSelf: 'center' },
+  row: { flexDirection: 'row', gap: spacing.sm },
   box: {
     flex: 1,
-    maxWidth: 56,
     minHeight: 60,
     paddingHorizontal: 0,
     alignItems: 'center',

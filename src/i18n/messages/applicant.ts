@@ -72,7 +72,7 @@ export const applicant = defineMessages({
     unlockMessage: 'Nhập mã PIN để quay lại màn hình nhân viên.',
     unnamedDraft: 'Khách chưa nhập họ tên nên chưa thể lưu nội dung đã điền.',
     title: {
-      details: 'Thông tin của bạn',
+      details: 'Thông tin',
       consent: 'Đồng ý bán',
       finished: 'Hoàn tất',
     },

@@ -1,22 +1,14 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../../providers/RuntimeContext";
-import { ApplicantMode } from "./ApplicantMode";
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../../providers/RuntimeContext';
+import { ApplicantMode } from './ApplicantMode';
 
 /** Shows applicant mode instead of `children` while the lock is set. `children` stay mounted and keep their state. */
-export function ApplicantGate({
-  children,
-}: {
-  children: ReactNode;
-}): ReactElement {
+export function ApplicantGate({ children }: { children: ReactNode }): ReactElement {
   const lock = useSettings((settings) => settings.applicantLock);
   return (
     <View style={styles.fill}>
-      <View
-        collapsable={false}
-        aria-hidden={lock !== null}
-        style={lock ? styles.hidden : styles.fill}
-      >
+      <View collapsable={false} aria-hidden={lock !== null} style={lock ? styles.hidden : styles.fill}>
         {children}
       </View>
       {lock && <ApplicantMode lock={lock} />}
@@ -26,5 +18,5 @@ export function ApplicantGate({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: "none" },
+  hidden: { display: 'none' },
 });
