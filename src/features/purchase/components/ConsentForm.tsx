@@ -82,8 +82,7 @@ export function ConsentForm(props: ConsentFormProps): ReactElement {
     }
     setIsSignatureValidated(true);
     haptics.notify('error');
-    // The next frame includes the error message in the content height.
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    scrollRef.current?.scrollToEnd();
   }
 
   const submitConsent = useAction((skipReason?: SignatureSkipReason) =>

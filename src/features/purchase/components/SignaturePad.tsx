@@ -73,37 +73,41 @@ export function SignaturePad({ title, signature, svgRef, error }: SignaturePadPr
           />
         }
       />
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          collapsable={false}
-          role="img"
-          testID="signature-pad"
-          aria-label={t('consent.signature.pad')}
-          style={[styles.pad, error !== null && controlStyles.invalid]}
-        >
-          <View style={styles.guide}>
-            {isBlank && (
-              <Text variant="small" color="muted" align="center">
-                {t('consent.signature.placeholder')}
-              </Text>
-            )}
+      <View>
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            collapsable={false}
+            role="img"
+            testID="signature-pad"
+            aria-label={t('consent.signature.pad')}
+            style={[styles.pad, error !== null && controlStyles.invalid]}
+          >
+            <View style={styles.guide}>
+              {isBlank && (
+                <Text variant="small" color="muted" align="center">
+                  {t('consent.signature.placeholder')}
+                </Text>
+              )}
+            </View>
+            <Svg ref={svgRef} width="100%" height="100%" style={styles.canvas}>
+              <G
+                fill="none"
+                stroke={colors.ink}
+                strokeWidth={STROKE_WIDTH}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              >
+                {finishedPaths}
+                {activeStroke.length > 0 && <Path d={buildStrokePath(activeStroke)} />}
+              </G>
+            </Svg>
           </View>
-          <Svg ref={svgRef} width="100%" height="100%" style={styles.canvas}>
-            <G
-              fill="none"
-              stroke={colors.ink}
-              strokeWidth={STROKE_WIDTH}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            >
-              {finishedPaths}
-              {activeStroke.length > 0 && <Path d={buildStrokePath(activeStroke)} />}
-            </G>
-          </Svg>
+        </GestureDetector>
+        <View style={styles.error}>
+          <FieldMessage error={error} />
         </View>
-      </GestureDetector>
-      <FieldMessage error={error} />
+      </View>
     </Column>
   );
 }
@@ -125,6 +129,14 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
+    pointerEvents: 'none',
+  },
+  // Overlays the pad, so that removing the message after the first stroke does not move the pad.
+  error: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
     pointerEvents: 'none',
   },
   canvas: { zIndex: 1, pointerEvents: 'none' },
