@@ -127,3 +127,12 @@ test('does not carry the entries over to another customer', async () => {
   await press(/Alex Carter/);
   expect(await screen.findByLabelText(NUMBER_LABEL)).toHaveDisplayValue('');
 });
+
+test('leaves a focused input mounted and unnormalized while the screen refreshes', async () => {
+  const device = await launchCustomerStep({});
+  const input = await screen.findByLabelText('Verified by');
+  fireEvent.changeText(input, 'わたなべ　');
+  await waitForDraft(device, { verifiedBy: 'わたなべ' });
+  expect(input).toBeOnTheScreen();
+  expect(input.props.value).toBe('わたなべ　');
+});

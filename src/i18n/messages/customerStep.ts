@@ -110,7 +110,7 @@ export const customerStep = defineMessages({
     },
   },
   vi: {
-    title: 'Khách hàng và xác minh',
+    title: 'Xác minh khách',
     choice: {
       title: 'Ai là người bán?',
       message: 'Sổ đồ cũ cần họ tên, ngày sinh, địa chỉ và nghề nghiệp của người bán.',

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { FieldMessage } from '../../../components/forms/Field';
 import { Column } from '../../../components/layout/Stack';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
@@ -23,8 +23,6 @@ import { createCustomer, listCustomers } from '../repository/customerRepository'
 
 /** Matches a blank query and any part of a phone number, neither of which is a name. */
 const PHONE_QUERY_PATTERN = /^[\d\s+()ー\u2010-\u2015\u2212-]*$/;
-/** Keeps the search field still while the number of results changes. */
-const RESULTS_MIN_HEIGHT = 360;
 
 interface CustomerPickerSheetProps {
   /** The caller unmounts the sheet. If the result is a promise, the sheet shows its rejection. */
@@ -37,6 +35,8 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
   const { t } = useTranslation();
   const language = useLanguage();
   const inputLang = useSettings((settings) => settings.defaultApplicantLanguage);
+  // A sheet of full height keeps the search field in position while the number of results changes.
+  const windowHeight = useWindowDimensions().height;
   const [query, setQuery] = useState('');
   const matches = useDatabaseQuery(['customerPicker', query], (db) => listCustomers(db, query, FIRST_PAGE));
   const addCustomer = useDatabaseWrite(createCustomer);
@@ -50,7 +50,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
     <BottomSheet title={t('customerForm.picker.title')} onClose={onClose}>
       <SearchField label={t('customerForm.picker.search')} value={query} onChangeText={setQuery} />
       <FieldMessage error={select.errorMessage} />
-      <Column style={styles.results}>
+      <Column style={{ minHeight: windowHeight }}>
         {!PHONE_QUERY_PATTERN.test(name.normalize('NFKC')) && (
           <Button
             label={t('customerForm.picker.create', { name })}
@@ -86,5 +86,3 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ results: { minHeight: RESULTS_MIN_HEIGHT } });

@@ -7,7 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
-import { useConfirm } from '../../../providers/ConfirmProvider';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useSettings } from '../../../providers/RuntimeContext';
 import type { Customer } from '../../../types/records';
 import { CustomerFields } from '../../customers/components/CustomerFields';
@@ -29,7 +29,7 @@ export function CustomerEditorView({
   onClose,
 }: CustomerEditorViewProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const inputLang = useSettings((settings) => settings.defaultApplicantLanguage);
   const form = useCustomerForm(customer, 'name');
   const { isDirty } = form.formState;
@@ -44,15 +44,7 @@ export function CustomerEditorView({
   );
 
   usePreventRemove(true, async () => {
-    const canClose =
-      !isDirty ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   });
 
   return (
