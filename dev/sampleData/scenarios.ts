@@ -4,7 +4,7 @@ import { getInstallation } from '../../src/db/installation';
 import { openDatabase } from '../../src/db/openDatabase';
 import { prepareInstallation } from '../../src/providers/runtime';
 import type { Services } from '../../src/services/types';
-import { seedAppraisal, seedShop, seedUnfinishedPurchase } from './builders';
+import { seedAppraisal, seedPurchase, seedShop, seedUnfinishedPurchase } from './builders';
 import { seedDemoShop } from './demoShop';
 
 async function seedShopAtFreeLimit(context: WriteContext): Promise<void> {
@@ -17,11 +17,17 @@ async function seedShopWithIncompleteSeller(context: WriteContext): Promise<void
   await seedUnfinishedPurchase(context, 'consented', { customer: { occupation: '' } });
 }
 
+async function seedShopWithVoidedPurchase(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  await seedPurchase(context, { voidReason: '金額の入力誤り' });
+}
+
 const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   demo: seedDemoShop,
   emptyShop: seedShop,
   freeLimit: seedShopAtFreeLimit,
   incompleteSeller: seedShopWithIncompleteSeller,
+  voidedPurchase: seedShopWithVoidedPurchase,
 };
 
 /** Fills a device that has not been onboarded. Any other device is left as it is. */
