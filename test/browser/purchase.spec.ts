@@ -24,7 +24,7 @@ test('a purchase goes from onboarding to the ledger, and its quote PDF shows ¥7
     await typeText(t('terms.field.quantity'), '3');
     await typeText(t('terms.field.unitPrice'), '2500');
     await expect(getText('¥7,500')).toBeVisible();
-    await press('Issue quote');
+    await press(t('editor.issueQuote'));
   });
 
   await test.step('share the quote as a PDF', async () => {

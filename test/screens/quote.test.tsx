@@ -53,7 +53,7 @@ test('features and the seller name are escaped once', async () => {
 
 test('the document language is stored and leaves the interface language unchanged', async () => {
   const { readAppraisal } = await openQuote();
-  await selectOption('Language', 'Tiếng Việt');
+  await selectOption('PDF language', 'Tiếng Việt');
 
   await waitFor(() => expect(getPreviewHtml()).toContain('7.500 yên'));
   expect((await readAppraisal()).docLang).toBe('vi');

@@ -4,7 +4,7 @@ export const quote = defineMessages({
   en: {
     title: 'Quote',
     preview: 'Quote preview',
-    language: 'Language',
+    language: 'PDF language',
     validUntil: 'Valid until',
     editItems: 'Edit items',
     proceed: 'Proceed to customer',
@@ -115,13 +115,13 @@ export const quote = defineMessages({
   vi: {
     title: 'Báo giá',
     preview: 'Xem trước báo giá',
-    language: 'Ngôn ngữ',
+    language: 'Ngôn ngữ PDF',
     validUntil: 'Hiệu lực đến',
     editItems: 'Sửa mặt hàng',
-    proceed: 'Sang bước khách hàng',
+    proceed: 'Thông tin khách',
     expired: {
       notice: 'Báo giá đã hết hạn. Hãy kiểm tra giá rồi chọn ngày mới.',
-      title: 'Tiếp tục với báo giá đã hết hạn?',
+      title: 'Dùng báo giá hết hạn?',
       message: 'Báo giá có hiệu lực đến {{date}}. Giá có thể đã thay đổi.',
       confirm: 'Tiếp tục với giá này',
     },
