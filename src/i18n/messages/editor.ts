@@ -29,7 +29,6 @@ export const editor = defineMessages({
     priceTooLarge: 'The price can’t exceed ¥99,999,999',
     declined: 'The seller declined. Reopen the appraisal to change it.',
     reopen: 'Reopen',
-    deleteTitle: 'Delete this appraisal?',
     deleteMessage: 'This can’t be undone. On the free plan, it still counts toward the limit.',
     examples: {
       art: 'Paintings, sculpture, antiques',
@@ -75,7 +74,6 @@ export const editor = defineMessages({
     priceTooLarge: '単価は¥99,999,999までです',
     declined: 'この査定は不成立です。変更するには再開してください。',
     reopen: '再開する',
-    deleteTitle: 'この査定を削除しますか？',
     deleteMessage: '元に戻せません。無料プランの利用件数は減りません。',
     examples: {
       art: '絵画、彫刻、工芸品',
@@ -121,7 +119,6 @@ export const editor = defineMessages({
     priceTooLarge: '单价不能超过99,999,999日元',
     declined: '此估价未成交。如需修改，请重新打开。',
     reopen: '重新打开',
-    deleteTitle: '要删除此估价单吗？',
     deleteMessage: '此操作无法撤销。免费方案的已用次数不会退回。',
     examples: {
       art: '书画、雕塑、工艺品',
@@ -167,7 +164,6 @@ export const editor = defineMessages({
     priceTooLarge: 'Đơn giá không được quá 99.999.999 yên',
     declined: 'Khách đã từ chối. Hãy mở lại phiếu để chỉnh sửa.',
     reopen: 'Mở lại',
-    deleteTitle: 'Xóa phiếu định giá này?',
     deleteMessage: 'Không thể hoàn tác. Ở gói miễn phí, lượt đã dùng không được hoàn lại.',
     examples: {
       art: 'Tranh, tượng, đồ mỹ nghệ',

@@ -102,7 +102,7 @@ export function useEditorCommands(scrollToExpandedLine: () => void): Action<[com
     },
     async delete() {
       const isConfirmed = await confirm({
-        title: t('editor.deleteTitle'),
+        title: t('appraisals.delete.title'),
         message: t('editor.deleteMessage'),
         confirmLabel: t('common.delete'),
         isDestructive: true,
