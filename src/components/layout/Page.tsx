@@ -10,19 +10,11 @@ export interface PageProps {
   footer?: ReactNode;
   /** `scroll` adds gutters and gaps. `fill` leaves both, and scrolling, to the children. */
   layout?: 'scroll' | 'fill';
-  isScrollEnabled?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** The frame of every screen: a header, a body that avoids the keyboard, and a sticky footer. */
-export function Page({
-  header,
-  children,
-  footer,
-  layout = 'scroll',
-  isScrollEnabled,
-  scrollRef,
-}: PageProps): ReactElement {
+export function Page({ header, children, footer, layout = 'scroll', scrollRef }: PageProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -32,7 +24,6 @@ export function Page({
       ) : (
         <ScrollView
           ref={scrollRef}
-          scrollEnabled={isScrollEnabled}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.lg }]}
         >
