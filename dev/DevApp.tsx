@@ -1,7 +1,13 @@
 import { Suspense, use, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { App } from '../App';
-// Metro resolves this per platform, so the browser never imports a native-only package.
-import { prepareServices } from './prepareServices';
+import type { Services } from '../src/services/types';
+
+/** Each side is imported on demand, because some native packages throw when a browser imports them. */
+async function prepareServices(): Promise<Services> {
+  if (Platform.OS === 'web') return (await import('./preparePreviewServices')).preparePreviewServices();
+  return (await import('./preparePhoneServices')).preparePhoneServices();
+}
 
 const servicesPromise = prepareServices();
 

@@ -4,7 +4,7 @@ import { createBrowserServices } from './standIns/browserServices';
 import type { Faults } from './standIns/faults';
 
 /** In the browser: stand-ins. `?scenario=demo` seeds sample data, and `?faults={…}` sets the fault switches. */
-export async function prepareServices(): Promise<Services> {
+export async function preparePreviewServices(): Promise<Services> {
   const parameters = new URLSearchParams(window.location.search);
   const faults: Faults = {};
   const services = createBrowserServices(faults);
