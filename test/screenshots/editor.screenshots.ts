@@ -17,6 +17,7 @@ captureScreens('editor', async (app) => {
   await typeText(t('terms.field.features'), '90cm、紺、小さな引きつれ');
   await typeText(t('terms.field.quantity'), '3');
   await typeText(t('terms.field.unitPrice'), '2500');
+  await getText('ダイバーズ腕時計').scrollIntoViewIfNeeded();
   await capture('editor-lines');
 
   const buffer = await page.screenshot();

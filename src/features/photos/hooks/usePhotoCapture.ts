@@ -6,8 +6,8 @@ import type { PhotoSource } from '../../../services/types';
 import { storePhoto } from '../repository/photoRepository';
 
 export interface PhotoCaptureHandlers {
-  /** Runs before the picker opens, because the system may end the process while it is open. */
-  onBeforePick: () => Promise<unknown>;
+  /** Saves input, because the system may end the process while the picker is open. False cancels the pick. */
+  onBeforePick: () => Promise<boolean>;
   onAdd: (hash: string) => void;
 }
 
@@ -33,7 +33,7 @@ export function usePhotoCapture({ onBeforePick, onAdd }: PhotoCaptureHandlers): 
   }, [photoPicker]);
 
   const pick = useAction(async (source: PhotoSource, maxCount: number) => {
-    await onBeforePick();
+    if (!(await onBeforePick())) return;
     const result = await photoPicker.pick(source, maxCount);
     setIsAccessDenied(result.status === 'denied');
     if (result.status !== 'picked') return;

@@ -51,6 +51,6 @@ export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
 
 const styles = StyleSheet.create({
   quantity: { flexGrow: 1, flexBasis: 144 },
-  price: { flexGrow: 1, flexBasis: 120 },
+  price: { flexGrow: 1, flexBasis: 96 },
   priceInput: { textAlign: 'right' },
 });
