@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PendingScreen, Screen } from '../../../components/layout/Screen';
 import type { ScreenProps } from '../../../navigation/types';
 import { EditorFooter } from '../components/editor/EditorFooter';
+import { EditorLines } from '../components/editor/EditorLines';
 import { EditorMenu } from '../components/editor/EditorMenu';
 import { HeaderFields } from '../components/editor/HeaderFields';
-import { LineList } from '../components/editor/LineList';
 import { ReadOnlyAppraisal } from '../components/editor/ReadOnlyAppraisal';
 import { EditorContext, useCreateEditor, useEditor, useEditorState } from '../hooks/useEditor';
 import { useEditorCommands } from '../hooks/useEditorCommands';
@@ -40,7 +40,7 @@ function EditorContent(): ReactElement {
     >
       {canEdit ? (
         <>
-          <LineList onExpandedLayout={onExpandedLayout} />
+          <EditorLines onExpandedLayout={onExpandedLayout} />
           <HeaderFields />
         </>
       ) : (

@@ -8,7 +8,7 @@ import { useEditorActions, useEditorState } from '../../hooks/useEditor';
 import { CollapsedLine } from './CollapsedLine';
 import { ExpandedLine } from './ExpandedLine';
 
-export function LineList({ onExpandedLayout }: { onExpandedLayout: ViewProps['onLayout'] }): ReactElement {
+export function EditorLines({ onExpandedLayout }: { onExpandedLayout: ViewProps['onLayout'] }): ReactElement {
   const { t } = useTranslation();
   const { addLine } = useEditorActions();
   const lines = useEditorState((state) => state.lines);
