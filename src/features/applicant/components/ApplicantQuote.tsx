@@ -6,6 +6,7 @@ import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
+import { TotalRow } from '../../../components/ui/TotalRow';
 import type { ItemLine } from '../../../types/records';
 import { calculateTotal, countItems } from '../../../utils/totals';
 import { LineList } from '../../purchase/components/LineList';
@@ -14,7 +15,6 @@ import { LineList } from '../../purchase/components/LineList';
 export function ApplicantQuote({ lines }: { lines: ItemLine[] }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const total = calculateTotal(lines);
   return (
     <>
       <Card onPress={() => setIsOpen(true)}>
@@ -25,17 +25,14 @@ export function ApplicantQuote({ lines }: { lines: ItemLine[] }): ReactElement {
               {t('common.itemCount', { count: countItems(lines) })}
             </Text>
           </Column>
-          <Amount value={total} />
+          <Amount value={calculateTotal(lines)} />
           <Icon name="chevron-forward" color="muted" />
         </Row>
       </Card>
       {isOpen && (
         <BottomSheet title={t('applicant.quote')} onClose={() => setIsOpen(false)}>
           <LineList lines={lines} />
-          <Row justify="space-between" isWrapping>
-            <Text color="secondary">{t('common.total')}</Text>
-            <Amount value={total} variant="largeAmount" />
-          </Row>
+          <TotalRow lines={lines} />
         </BottomSheet>
       )}
     </>

@@ -3,15 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen, Screen } from '../../../components/layout/Screen';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { Row } from '../../../components/layout/Stack';
-import { Amount } from '../../../components/ui/Amount';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Text } from '../../../components/ui/Text';
+import { TotalRow } from '../../../components/ui/TotalRow';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import type { ScreenProps } from '../../../navigation/types';
-import { calculateTotal, countItems } from '../../../utils/totals';
 import { CompletionSellerCard } from '../components/CompletionSellerCard';
 import { LineList } from '../components/LineList';
 import { PaymentFields } from '../components/PaymentFields';
@@ -37,12 +34,7 @@ function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactEl
 
   const footer = (
     <>
-      <Row justify="space-between" isWrapping>
-        <Text variant="small" color="secondary">
-          {`${t('common.total')} · ${t('common.itemCount', { count: countItems(activeLines) })}`}
-        </Text>
-        <Amount variant="largeAmount" value={calculateTotal(activeLines)} testID="completion-total" />
-      </Row>
+      <TotalRow lines={activeLines} testID="completion-total" />
       {hasConsent ? (
         <Button label={t('completion.submit')} isLoading={complete.isRunning} onPress={complete.run} />
       ) : (

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FieldMessage } from '../../../../components/forms/Field';
 import { Row } from '../../../../components/layout/Stack';
-import { Amount } from '../../../../components/ui/Amount';
 import { Banner } from '../../../../components/ui/Banner';
 import { Button } from '../../../../components/ui/Button';
-import { Text } from '../../../../components/ui/Text';
+import { TotalRow } from '../../../../components/ui/TotalRow';
 import { spacing } from '../../../../config/theme';
 import { describeError } from '../../../../utils/describeError';
-import { calculateTotal, countItems } from '../../../../utils/totals';
 import { useEditor, useEditorState } from '../../hooks/useEditor';
 import type { EditorCommand } from '../../hooks/useEditorCommands';
 import { getActiveValues, isOverTotalCap } from '../../rules/appraisalDraft';
@@ -25,7 +23,6 @@ export function EditorFooter({ canEdit, isDeclined, onCommand }: EditorFooterPro
   const { autosave } = useEditor();
   const saveError = useEditorState((state) => state.saveError);
   const lines = useEditorState((state) => state.lines);
-  const activeValues = getActiveValues(lines);
   return (
     <>
       {saveError && (
@@ -36,12 +33,7 @@ export function EditorFooter({ canEdit, isDeclined, onCommand }: EditorFooterPro
           action={{ label: t('common.retry'), onPress: autosave.flush }}
         />
       )}
-      <Row justify="space-between" gap="none" isWrapping>
-        <Text variant="small" color="secondary">
-          {`${t('common.total')} · ${t('common.itemCount', { count: countItems(activeValues) })}`}
-        </Text>
-        <Amount testID="editor-total" variant="largeAmount" value={calculateTotal(activeValues)} />
-      </Row>
+      <TotalRow lines={getActiveValues(lines)} testID="editor-total" />
       {isOverTotalCap(lines) && <FieldMessage error={t('errors.totalTooLarge')} />}
       {canEdit && (
         <Row align="stretch">
