@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../../components/ui/ActionSheet';
-import { IconButton } from '../../../components/ui/IconButton';
+import { MenuButton } from '../../../components/ui/MenuButton';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useConfirm } from '../../../providers/ConfirmProvider';
@@ -13,7 +12,6 @@ export function PurchaseMenuButton({ appraisalId }: { appraisalId: string }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [isOpen, setIsOpen] = useState(false);
   const writeSuspension = useDatabaseWrite(suspendTransaction);
   const writeCancellation = useDatabaseWrite(cancelTransaction);
 
@@ -39,27 +37,17 @@ export function PurchaseMenuButton({ appraisalId }: { appraisalId: string }): Re
   });
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
-          title={t('completion.menu.title')}
-          onClose={() => setIsOpen(false)}
-          actions={[
-            { label: t('completion.menu.changeItems'), icon: 'create-outline', onPress: changeItems.run },
-            {
-              label: t('completion.menu.cancel'),
-              icon: 'close-circle-outline',
-              isDestructive: true,
-              onPress: cancelPurchase.run,
-            },
-          ]}
-        />
-      )}
-    </>
+    <MenuButton
+      title={t('completion.menu.title')}
+      actions={[
+        { label: t('completion.menu.changeItems'), icon: 'create-outline', onPress: changeItems.run },
+        {
+          label: t('completion.menu.cancel'),
+          icon: 'close-circle-outline',
+          isDestructive: true,
+          onPress: cancelPurchase.run,
+        },
+      ]}
+    />
   );
 }

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../../../components/ui/ActionSheet';
-import { IconButton } from '../../../../components/ui/IconButton';
+import type { SheetAction } from '../../../../components/ui/ActionSheet';
+import { MenuButton } from '../../../../components/ui/MenuButton';
 import type { EditorCommand } from '../../hooks/useEditorCommands';
 
 interface EditorMenuProps {
@@ -12,7 +12,6 @@ interface EditorMenuProps {
 
 export function EditorMenu({ title, canDecline, onCommand }: EditorMenuProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const declineAction: SheetAction = {
     label: t('terms.appraisalStatus.declined'),
     icon: 'close-circle-outline',
@@ -24,20 +23,5 @@ export function EditorMenu({ title, canDecline, onCommand }: EditorMenuProps): R
     isDestructive: true,
     onPress: () => onCommand('delete'),
   };
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
-          title={title}
-          actions={canDecline ? [declineAction, deleteAction] : [deleteAction]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <MenuButton title={title} actions={canDecline ? [declineAction, deleteAction] : [deleteAction]} />;
 }

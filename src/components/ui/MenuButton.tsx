@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from './ActionSheet';
+import { IconButton } from './IconButton';
+
+interface MenuButtonProps {
+  title: string;
+  actions: SheetAction[];
+}
+
+/** A header button that opens `actions` in a sheet. */
+export function MenuButton({ title, actions }: MenuButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
