@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAction, type Action } from '../../../hooks/useAction';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useConfirm } from '../../../providers/ConfirmProvider';
 import { useToast } from '../../../providers/ToastProvider';
 import { AppError } from '../../../utils/AppError';
@@ -21,6 +22,7 @@ export function useEditorCommands(scrollToExpandedLine: () => void): Action<[com
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const { store, autosave } = useEditor();
   const { actions } = store.getState();
@@ -34,15 +36,7 @@ export function useEditorCommands(scrollToExpandedLine: () => void): Action<[com
     isLeavingRef.current = true;
     const isSaved = (await autosave.flush()) && !hasInvalidInput(store.getState());
     actions.revealAllErrors();
-    const canLeave =
-      isSaved ||
-      isDeletedRef.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        isDestructive: true,
-      }));
+    const canLeave = isSaved || isDeletedRef.current || (await confirmDiscard());
     isLeavingRef.current = false;
     if (canLeave) navigation.dispatch(data.action);
   });
