@@ -33,6 +33,7 @@ captureScreens('editor', async (app) => {
   await setFaults({ isPhotoAccessDenied: true, failingSqlPattern: 'update "item_lines"' });
   await press(t('photos.add'));
   await press(t('photos.camera'));
+  await getText(t('photos.denied')).waitFor();
   await typeText(t('terms.field.unitPrice'), '12abc');
   await typeText(t('terms.field.serialNumber'), 'S-1');
   await getText(t('editor.saveFailed')).waitFor();
