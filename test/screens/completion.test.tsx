@@ -138,6 +138,15 @@ describe('payment', () => {
     ]);
   });
 
+  test('a bank account cleared for a transfer is removed from the customer', async () => {
+    const device = await openCompletion({ customer: { bankAccount: '普通 7654321' } });
+    await press('Bank transfer', 'radio');
+    await typeText('Bank account (optional)', '');
+    await completeSuccessfully();
+
+    expect((await readRecords(device)).customer).toMatchObject({ bankAccount: null });
+  });
+
   test('an overlong bank account blocks a transfer but not cash', async () => {
     const device = await openCompletion();
     await press('Bank transfer', 'radio');

@@ -38,8 +38,9 @@ export async function completePurchase(
     );
   }
 
-  const bankAccount = payment.paymentMethod === 'transfer' ? payment.bankAccount : null;
-  if (bankAccount) await updateCustomer(context, customer.id, { bankAccount });
+  const isTransfer = payment.paymentMethod === 'transfer';
+  const bankAccount = isTransfer ? payment.bankAccount : null;
+  if (isTransfer) await updateCustomer(context, customer.id, { bankAccount });
   const { name, licenseNo, licenseAuthority, address, phone } = shop;
   const { transactionId: _transactionId, ...verificationFields } = verification;
   await writePurchase(context, {
