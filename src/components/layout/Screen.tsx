@@ -58,7 +58,7 @@ export function Screen({ title, headerAction, step, onBack, ...pageProps }: Scre
 export function PendingScreen({
   query,
   ...props
-}: Pick<ScreenProps, 'title' | 'step'> & QueryFallbackProps): ReactElement {
+}: Pick<ScreenProps, 'title' | 'step' | 'headerAction'> & QueryFallbackProps): ReactElement {
   return (
     <Screen {...props}>
       <QueryFallback query={query} />

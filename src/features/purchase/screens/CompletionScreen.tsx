@@ -68,6 +68,16 @@ export function CompletionScreen({ route }: ScreenProps<'Completion'>): ReactEle
   const { t } = useTranslation();
   const { appraisalId } = route.params;
   const query = useDatabaseQuery(['completion', appraisalId], (db) => getUnfinishedPurchase(db, appraisalId));
-  if (!query.data) return <PendingScreen title={t('completion.title')} step="complete" query={query} />;
+  if (!query.data) {
+    const menuButton = <PurchaseMenuButton appraisalId={appraisalId} />;
+    return (
+      <PendingScreen
+        title={t('completion.title')}
+        step="complete"
+        headerAction={query.isError && menuButton}
+        query={query}
+      />
+    );
+  }
   return <CompletionForm purchase={query.data} />;
 }

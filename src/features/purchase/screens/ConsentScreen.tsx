@@ -31,17 +31,21 @@ export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): Re
     if (isFocused && isStepComplete) navigation.replace('Completion', { appraisalId });
   }, [appraisalId, isFocused, isStepComplete, navigation]);
 
-  if (!purchase) return <PendingScreen title={t('consent.title')} step="consent" query={query} />;
+  const menuButton = <PurchaseMenuButton appraisalId={appraisalId} />;
+  if (!purchase) {
+    return (
+      <PendingScreen
+        title={t('consent.title')}
+        step="consent"
+        headerAction={query.isError && menuButton}
+        query={query}
+      />
+    );
+  }
   return (
     <ConsentForm
       purchase={purchase}
-      header={
-        <ScreenHeader
-          title={t('consent.title')}
-          step="consent"
-          headerAction={<PurchaseMenuButton appraisalId={appraisalId} />}
-        />
-      }
+      header={<ScreenHeader title={t('consent.title')} step="consent" headerAction={menuButton} />}
     >
       <HandOverButton step="consent" appraisalId={appraisalId} language={purchase.customer.inputLang} />
     </ConsentForm>
