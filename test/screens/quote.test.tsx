@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedAppraisal, seedCustomer, type AppraisalOptions } from '../../dev/sampleData/builders';
 import { getAppraisal } from '../../src/features/appraisals/repository/appraisalRepository';
+import { addLine } from '../../src/features/appraisals/repository/lineRepository';
+import { createBlankLine } from '../../src/features/appraisals/rules/appraisalDraft';
 import { launchShop, press, selectOption } from '../support/app';
 
 const EXPIRED_QUOTE_TIME = new Date('2027-01-01T05:00:00Z');
@@ -42,6 +44,18 @@ test('the quote omits the staff note and withdrawn lines', async () => {
   await openQuote({ note: 'Staff only', lines: [{}, { name: 'Withdrawn ring', withdrawn: true }] });
 
   expect(getPreviewHtml()).not.toMatch(/Staff only|Withdrawn ring|15,000/);
+});
+
+test('a quote with an unnamed line cannot be shared or accepted', async () => {
+  await launchShop(async (context) => {
+    const appraisalId = await seedAppraisal(context, { isQuoted: true });
+    await addLine(context, appraisalId, createBlankLine('unnamed').values);
+  });
+  await press(/A-2027/);
+
+  expect(await screen.findByText('Enter a name for every item')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Proceed to customer' })).toBeDisabled();
 });
 
 test('features and the seller name are escaped once', async () => {

@@ -1,5 +1,6 @@
 import type { AppraisalStatus } from '../../../constants/enums';
 import { MAX_TOTAL_YEN } from '../../../constants/limits';
+import type { MessageKey } from '../../../i18n/resources';
 import { AppError } from '../../../utils/AppError';
 
 const TRANSITIONS: Record<AppraisalStatus, AppraisalStatus[]> = {
@@ -42,10 +43,14 @@ export function assertTotalWithinCap(total: number): void {
 }
 
 /** A quote and a purchase need at least one line, and the ledger needs each line's name. */
+export function findLinesIssue(lines: readonly { name: string }[]): MessageKey | null {
+  if (lines.length === 0) return 'errors.noLines';
+  return lines.some((line) => line.name === '') ? 'errors.unnamedLine' : null;
+}
+
 export function assertPurchasable(lines: readonly { name: string }[]): void {
-  if (lines.length === 0) throw new AppError('The appraisal has no active lines', 'errors.noLines');
-  if (lines.some((line) => line.name === ''))
-    throw new AppError('A line has an empty name', 'errors.unnamedLine');
+  const issueKey = findLinesIssue(lines);
+  if (issueKey) throw new AppError(`lines is empty or has an empty name (${issueKey})`, issueKey);
 }
 
 export function isQuoteExpired(quoteValidUntil: string | null, today: string): boolean {

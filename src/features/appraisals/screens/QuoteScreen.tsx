@@ -14,7 +14,7 @@ import { QuoteOptions } from '../components/QuoteOptions';
 import { useQuote } from '../hooks/useQuote';
 import { useQuoteActions } from '../hooks/useQuoteActions';
 import type { Quote } from '../repository/quoteRepository';
-import { isEditable } from '../rules/appraisalStatus';
+import { findLinesIssue, isEditable } from '../rules/appraisalStatus';
 import { renderQuoteDocument } from '../rules/quoteDocument';
 
 function LoadedQuoteScreen({ quote }: { quote: Quote }): ReactElement {
@@ -22,17 +22,17 @@ function LoadedQuoteScreen({ quote }: { quote: Quote }): ReactElement {
   const { isExpired, update, decline, proceed, editItems } = useQuoteActions(quote);
   const document = useMemo(() => renderQuoteDocument(quote, quote.appraisal.docLang), [quote]);
   const canEdit = isEditable(quote.appraisal);
-  const isEmpty = quote.activeLines.length === 0;
+  const issueKey = findLinesIssue(quote.activeLines);
 
   const footer = (
     <>
-      <DocumentActions document={document} isDisabled={isEmpty} />
+      <DocumentActions document={document} isDisabled={issueKey !== null} />
       {canEdit && (
         <Row align="stretch">
           <Button label={t('quote.decline.action')} variant="secondary" onPress={decline.run} />
           <Button
             label={t('quote.proceed')}
-            isDisabled={isEmpty}
+            isDisabled={issueKey !== null}
             onPress={proceed.run}
             style={styles.proceed}
           />
@@ -56,14 +56,14 @@ function LoadedQuoteScreen({ quote }: { quote: Quote }): ReactElement {
         ) : (
           <Banner tone="info" message={t('errors.appraisalLocked')} />
         )}
-        {canEdit && isEmpty && (
+        {canEdit && issueKey && (
           <Banner
             tone="warning"
-            message={t('errors.noLines')}
+            message={t(issueKey)}
             action={{ label: t('common.edit'), onPress: editItems }}
           />
         )}
-        {canEdit && !isEmpty && isExpired && <Banner tone="warning" message={t('quote.expired.notice')} />}
+        {canEdit && !issueKey && isExpired && <Banner tone="warning" message={t('quote.expired.notice')} />}
       </Column>
       <DocumentPreview document={document} accessibilityLabel={t('quote.preview')} />
     </Screen>
