@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LANGUAGES } from '../../src/constants/languages';
 import { cleanText } from '../../src/utils/cleanText';
 import { formatYen } from '../../src/utils/formatYen';
