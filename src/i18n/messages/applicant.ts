@@ -45,12 +45,12 @@ export const applicant = defineMessages({
   },
   'zh-Hans': {
     handOver: {
-      details: '请顾客自行填写',
-      consent: '交给顾客签名',
+      details: '请客户自行填写',
+      consent: '交给客户签名',
     },
     staff: '店员',
     unlockMessage: '请输入PIN码以返回店员界面。',
-    unnamedDraft: '顾客尚未填写姓名，已填内容暂时无法保存。',
+    unnamedDraft: '客户尚未填写姓名，已填内容暂时无法保存。',
     title: {
       details: '您的信息',
       consent: '收购同意书',
