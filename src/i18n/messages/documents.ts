@@ -33,7 +33,7 @@ export const documents = defineMessages({
     pageNumber: '第 {{page}} 页，共 {{pageCount}} 页',
     labeledValue: '{{label}}：{{value}}',
     addressee: '{{name}} 先生／女士',
-    unnamedAddressee: '尊敬的顾客',
+    unnamedAddressee: '尊敬的客户',
     phone: '电话 {{phone}}',
     license: '古物商（二手商品经营）许可',
     lineNumber: '序号',
