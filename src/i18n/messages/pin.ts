@@ -60,7 +60,7 @@ export const pin = defineMessages({
     forgot: '忘记PIN码？',
     setup: {
       title: '设置店员PIN码',
-      message: '请设置4位数字。顾客使用本机后，需输入此码才能返回店员界面。',
+      message: '请设置4位数字。客户使用本机后，需输入此码才能返回店员界面。',
       newPin: '新PIN码',
       repeatPin: '再次输入PIN码',
       mismatch: '两次输入不一致，请重新设置。',
