@@ -82,7 +82,7 @@ export const quote = defineMessages({
     language: '单据语言',
     validUntil: '有效期至',
     editItems: '编辑物品',
-    proceed: '填写顾客信息',
+    proceed: '填写客户信息',
     expired: {
       notice: '报价已过期。请核对价格并更新有效期。',
       title: '要按已过期的报价继续吗？',
