@@ -7,12 +7,14 @@ import { common } from './messages/common';
 import { completion } from './messages/completion';
 import { consent } from './messages/consent';
 import { consentClauses } from './messages/consentClauses';
+import { consentForm } from './messages/consentForm';
 import { customerForm } from './messages/customerForm';
 import { customerStep } from './messages/customerStep';
 import { customers } from './messages/customers';
 import { documents } from './messages/documents';
 import { editor } from './messages/editor';
 import { errors } from './messages/errors';
+import { exports } from './messages/exports';
 import { ledger } from './messages/ledger';
 import { onboarding } from './messages/onboarding';
 import { photos } from './messages/photos';
@@ -20,6 +22,7 @@ import { pin } from './messages/pin';
 import { quote } from './messages/quote';
 import { settings } from './messages/settings';
 import { shop } from './messages/shop';
+import { statement } from './messages/statement';
 import { terms } from './messages/terms';
 import { transactionDetail } from './messages/transactionDetail';
 import { transactions } from './messages/transactions';
@@ -32,12 +35,14 @@ const SECTIONS = {
   completion,
   consent,
   consentClauses,
+  consentForm,
   customerForm,
   customerStep,
   customers,
   documents,
   editor,
   errors,
+  exports,
   ledger,
   onboarding,
   photos,
@@ -45,6 +50,7 @@ const SECTIONS = {
   quote,
   settings,
   shop,
+  statement,
   terms,
   transactionDetail,
   transactions,

@@ -7,11 +7,18 @@ import { ApplicantGate } from '../features/applicant/components/ApplicantGate';
 import { AppraisalEditorScreen } from '../features/appraisals/screens/AppraisalEditorScreen';
 import { QuoteScreen } from '../features/appraisals/screens/QuoteScreen';
 import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
+import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
+import { CustomerEditScreen } from '../features/customers/screens/CustomerEditScreen';
+import { DocumentScreen } from '../features/documents/screens/DocumentScreen';
+import { ExportsScreen } from '../features/exports/screens/ExportsScreen';
 import { ShopSetupScreen } from '../features/onboarding/screens/ShopSetupScreen';
 import { WelcomeScreen } from '../features/onboarding/screens/WelcomeScreen';
 import { CompletionScreen } from '../features/purchase/screens/CompletionScreen';
 import { ConsentScreen } from '../features/purchase/screens/ConsentScreen';
 import { CustomerStepScreen } from '../features/purchase/screens/CustomerStepScreen';
+import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { LicensesScreen } from '../features/settings/screens/LicensesScreen';
+import { ShopProfileScreen } from '../features/settings/screens/ShopProfileScreen';
 import { TransactionDetailScreen } from '../features/transactions/screens/TransactionDetailScreen';
 import { useDeviceRole } from '../hooks/useDeviceRole';
 import { TabNavigator } from './TabNavigator';
@@ -43,6 +50,13 @@ function ShopStack(): ReactElement {
         <Stack.Screen name="Consent" component={ConsentScreen} />
         <Stack.Screen name="Completion" component={CompletionScreen} />
         <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="Exports" component={ExportsScreen} />
+        <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+        <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} />
+        <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </ApplicantGate>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange } from '../utils/japanTime';
 
 export type TabRoutes = {
   Appraisals: undefined;
@@ -20,6 +21,13 @@ export type StackRoutes = {
   Consent: { appraisalId: string };
   Completion: { appraisalId: string };
   TransactionDetail: { transactionId: string; isJustCompleted?: boolean };
+  Document: { transactionId: string; kind: 'statement' | 'consent' };
+  Exports: { range?: DateRange } | undefined;
+  CustomerDetail: { customerId: string };
+  CustomerEdit: { customerId?: string } | undefined;
+  ShopProfile: undefined;
+  About: undefined;
+  Licenses: undefined;
   Paywall: undefined;
 };
 

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../../components/layout/Screen';
+
+export function ExportsScreen(): ReactElement {
+  return <Screen title="Exports">{null}</Screen>;
+}
