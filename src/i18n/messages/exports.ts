@@ -1,3 +1,149 @@
 import { defineMessages } from '../defineMessages';
 
-export const exports = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
+export const exports = defineMessages({
+  en: {
+    title: 'Export CSV',
+    range: 'Period',
+    type: 'File type',
+    types: {
+      transactions: {
+        title: 'Per transaction',
+        description: 'One row per purchase',
+      },
+      daily: {
+        title: 'Daily totals',
+        description: 'Count and total for each day',
+      },
+      monthly: {
+        title: 'Monthly totals',
+        description: 'Each month, within the period',
+      },
+    },
+    rowCount_one: '{{count}} row',
+    rowCount_other: '{{count}} rows',
+    contentsHint: 'Voided purchases are left out. Column names are in the shop’s document language.',
+    share: 'Share file',
+    progress: 'Preparing the file',
+    failed: 'Couldn’t share the file',
+    empty: 'Nothing to export',
+    emptyHint: 'No purchase was completed in this period. Choose other dates.',
+    columns: {
+      number: 'Number',
+      completedAt: 'Completed at',
+      customerName: 'Customer name',
+      itemCount: 'Item count',
+      total: 'Total',
+      period: 'Period',
+      transactionCount: 'Transaction count',
+      totalAmount: 'Total purchase amount',
+    },
+  },
+  ja: {
+    title: 'CSV出力',
+    range: '期間',
+    type: 'ファイルの種類',
+    types: {
+      transactions: {
+        title: '取引別',
+        description: '買取1件につき1行',
+      },
+      daily: {
+        title: '日別集計',
+        description: '1日ごとの件数と合計',
+      },
+      monthly: {
+        title: '月別集計',
+        description: '期間内の月ごとの件数と合計',
+      },
+    },
+    rowCount_other: '{{count}}行',
+    contentsHint: '取消済みの取引は含みません。項目名は店舗の書類の言語で出力します。',
+    share: 'ファイルを共有',
+    progress: 'ファイルを作成中',
+    failed: 'ファイルを共有できませんでした',
+    empty: '出力するデータがありません',
+    emptyHint: 'この期間に完了した取引はありません。別の期間を選んでください。',
+    columns: {
+      number: '取引番号',
+      completedAt: '完了日時',
+      customerName: '顧客名',
+      itemCount: '点数',
+      total: '合計金額',
+      period: '期間',
+      transactionCount: '取引件数',
+      totalAmount: '買取金額合計',
+    },
+  },
+  'zh-Hans': {
+    title: '导出 CSV',
+    range: '期间',
+    type: '文件类型',
+    types: {
+      transactions: {
+        title: '按交易',
+        description: '每笔收购一行',
+      },
+      daily: {
+        title: '每日汇总',
+        description: '每天的笔数与合计',
+      },
+      monthly: {
+        title: '每月汇总',
+        description: '所选期间内每月的合计',
+      },
+    },
+    rowCount_other: '{{count}} 行',
+    contentsHint: '不含已作废的交易。列名使用店铺的单据语言。',
+    share: '分享文件',
+    progress: '正在生成文件',
+    failed: '无法分享文件',
+    empty: '没有可导出的数据',
+    emptyHint: '此期间没有已完成的交易，请选择其他日期。',
+    columns: {
+      number: '交易编号',
+      completedAt: '完成时间',
+      customerName: '客户姓名',
+      itemCount: '件数',
+      total: '合计金额',
+      period: '期间',
+      transactionCount: '交易笔数',
+      totalAmount: '收购总额',
+    },
+  },
+  vi: {
+    title: 'Xuất CSV',
+    range: 'Khoảng thời gian',
+    type: 'Loại tệp',
+    types: {
+      transactions: {
+        title: 'Theo giao dịch',
+        description: 'Mỗi giao dịch một dòng',
+      },
+      daily: {
+        title: 'Tổng theo ngày',
+        description: 'Số lượng và tổng tiền mỗi ngày',
+      },
+      monthly: {
+        title: 'Tổng theo tháng',
+        description: 'Từng tháng trong khoảng đã chọn',
+      },
+    },
+    rowCount_other: '{{count}} dòng',
+    contentsHint: 'Không gồm giao dịch đã hủy. Tên cột theo ngôn ngữ chứng từ của cửa hàng.',
+    share: 'Chia sẻ tệp',
+    progress: 'Đang tạo tệp',
+    failed: 'Không chia sẻ được tệp',
+    empty: 'Không có dữ liệu để xuất',
+    emptyHint: 'Không có giao dịch hoàn tất trong khoảng này. Hãy chọn ngày khác.',
+    columns: {
+      number: 'Số giao dịch',
+      completedAt: 'Thời điểm hoàn tất',
+      customerName: 'Tên khách hàng',
+      itemCount: 'Số món',
+      total: 'Tổng tiền',
+      period: 'Kỳ',
+      transactionCount: 'Số lượng giao dịch',
+      totalAmount: 'Tổng tiền thu mua',
+    },
+  },
+});
