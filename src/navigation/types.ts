@@ -14,8 +14,8 @@ export type StackRoutes = {
   Welcome: undefined;
   ShopSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `appraisalId`, the first save creates the appraisal. */
-  AppraisalEditor: { appraisalId?: string } | undefined;
+  /** Without `appraisalId`, the first save creates the appraisal, with `customerId` attached if given. */
+  AppraisalEditor: { appraisalId?: string; customerId?: string } | undefined;
   Quote: { appraisalId: string };
   CustomerStep: { appraisalId: string };
   Consent: { appraisalId: string };

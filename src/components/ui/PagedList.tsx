@@ -12,6 +12,8 @@ interface PagedListProps<Row> {
   /** `previousRow` lets a row start a new group with a heading. */
   renderRow: (row: Row, previousRow: Row | undefined) => ReactElement;
   emptyState: ReactElement;
+  /** Scrolls with the rows, and shows in every state. */
+  header?: ReactElement;
 }
 
 /** A virtualized list with its loading, error and empty states. */
@@ -19,11 +21,13 @@ export function PagedList<Row extends { id: string }>({
   query,
   renderRow,
   emptyState,
+  header,
 }: PagedListProps<Row>): ReactElement {
   const rows = query.error ? undefined : query.data;
   if (!rows?.length) {
     return (
       <ScrollView contentContainerStyle={styles.placeholder} keyboardShouldPersistTaps="handled">
+        {header && <View style={styles.header}>{header}</View>}
         {rows ? emptyState : <QueryFallback query={query} />}
       </ScrollView>
     );
@@ -31,6 +35,7 @@ export function PagedList<Row extends { id: string }>({
   return (
     <FlashList
       data={rows}
+      ListHeaderComponent={header && <View style={[styles.row, styles.header]}>{header}</View>}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, rows[index - 1])}</View>}
       onEndReached={query.loadNextPage}
@@ -45,6 +50,7 @@ export function PagedList<Row extends { id: string }>({
 
 const styles = StyleSheet.create({
   placeholder: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  header: { paddingVertical: spacing.md },
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

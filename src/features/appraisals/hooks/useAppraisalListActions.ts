@@ -8,6 +8,7 @@ import { usePlanUsage } from '../../billing/hooks/usePlanUsage';
 import { cancelTransaction } from '../../purchase/repository/transactionRepository';
 import type { AppraisalListRow } from '../repository/appraisalListRepository';
 import { deleteAppraisal } from '../repository/appraisalRepository';
+import { useStartAppraisal } from './useStartAppraisal';
 
 interface AppraisalListActions {
   startAppraisal: () => Promise<void>;
@@ -23,13 +24,7 @@ export function useAppraisalListActions(): AppraisalListActions {
   const planUsage = usePlanUsage();
   const writeDeletion = useDatabaseWrite(deleteAppraisal);
   const writeCancellation = useDatabaseWrite(cancelTransaction);
-
-  const creation = useAction(async () => {
-    // The cached count is stale for a moment after the editor closes.
-    const { data } = await planUsage.refetch({ throwOnError: true });
-    if (data?.isLimitReached) navigation.navigate('Paywall');
-    else navigation.navigate('AppraisalEditor');
-  });
+  const creation = useStartAppraisal();
 
   const takeover = useAction(async (appraisalId: string) => {
     const isConfirmed = await confirm({

@@ -18,10 +18,10 @@ interface Editor {
 export const EditorContext = createContext<Editor | null>(null);
 
 /** Creates the state of one editor screen, and saves it until the screen unmounts. */
-export function useCreateEditor(appraisalId: string | null): Editor {
+export function useCreateEditor(appraisalId: string | null, initialCustomerId: string | null): Editor {
   const { database, services } = useRuntime();
   const [editor] = useState<Editor>(() => {
-    const store = createEditorStore(appraisalId, services.crypto.generateId);
+    const store = createEditorStore(appraisalId, services.crypto.generateId, initialCustomerId);
     return { store, autosave: createAutosave(store, database) };
   });
   useEffect(() => {

@@ -50,9 +50,14 @@ function EditorContent(): ReactElement {
   );
 }
 
-function EditorProvider({ appraisalId }: { appraisalId: string | null }): ReactElement {
+interface EditorProviderProps {
+  appraisalId: string | null;
+  customerId: string | null;
+}
+
+function EditorProvider({ appraisalId, customerId }: EditorProviderProps): ReactElement {
   return (
-    <EditorContext value={useCreateEditor(appraisalId)}>
+    <EditorContext value={useCreateEditor(appraisalId, customerId)}>
       <EditorContent />
     </EditorContext>
   );
@@ -60,5 +65,11 @@ function EditorProvider({ appraisalId }: { appraisalId: string | null }): ReactE
 
 export function AppraisalEditorScreen({ route }: ScreenProps<'AppraisalEditor'>): ReactElement {
   const appraisalId = route.params?.appraisalId ?? null;
-  return <EditorProvider key={appraisalId} appraisalId={appraisalId} />;
+  return (
+    <EditorProvider
+      key={appraisalId}
+      appraisalId={appraisalId}
+      customerId={route.params?.customerId ?? null}
+    />
+  );
 }

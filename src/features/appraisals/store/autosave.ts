@@ -52,8 +52,10 @@ export function createAutosave(store: EditorStore, database: Database): Autosave
     const changes = isDeleted ? null : collectChanges(state);
     try {
       if (changes) {
+        // The first save writes the whole header, which includes the initial customer.
+        const header = state.appraisalId === null ? state.header.values : changes.header;
         const { appraisalId, addedIdsByKey } = await database.write((context) =>
-          saveDraftChanges(context, state.appraisalId, changes),
+          saveDraftChanges(context, state.appraisalId, { ...changes, header }),
         );
         store.setState((current) => ({ ...markSaved(current, changes, addedIdsByKey), appraisalId }));
       }

@@ -42,7 +42,12 @@ export interface EditorState extends AppraisalDraft {
 
 export type EditorStore = StoreApi<EditorState>;
 
-export function createEditorStore(appraisalId: string | null, generateKey: () => string): EditorStore {
+/** `initialCustomerId` does not count as a change, so an untouched editor saves nothing. */
+export function createEditorStore(
+  appraisalId: string | null,
+  generateKey: () => string,
+  initialCustomerId: string | null,
+): EditorStore {
   const initialLines = appraisalId ? [] : [createBlankLine(generateKey())];
   return createStore<EditorState>((set, get) => {
     function replaceLine(lineKey: string, transform: (line: LineDraft) => LineDraft): void {
@@ -99,7 +104,7 @@ export function createEditorStore(appraisalId: string | null, generateKey: () =>
       isLoaded: appraisalId === null,
       loadError: null,
       saveError: null,
-      header: createDraft<HeaderFields>({ note: '', customerId: null }),
+      header: createDraft<HeaderFields>({ note: '', customerId: initialCustomerId }),
       lines: initialLines,
       removedLineIds: [],
       expandedKey: initialLines[0]?.key ?? null,

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Stack';
-import type { CustomerForm } from '../hooks/useCustomerForm';
+import type { CustomerFormValues } from '../rules/customerForm';
 import { BirthDateField } from './BirthDateField';
 import { OccupationField } from './OccupationField';
 
 /** A seller's details. Autofill is off, because the phone belongs to the shop and not to the seller. */
-export function CustomerFields({ form }: { form: CustomerForm }): ReactElement {
+export function CustomerFields<Values extends CustomerFormValues, Output>({
+  form,
+}: {
+  form: UseFormReturn<Values, unknown, Output>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <FormProvider {...form}>

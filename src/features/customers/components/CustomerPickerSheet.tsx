@@ -5,21 +5,17 @@ import { FieldMessage } from '../../../components/forms/Field';
 import { Column } from '../../../components/layout/Stack';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
-import { Icon } from '../../../components/ui/Icon';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
-import { RecordCard } from '../../../components/ui/RecordCard';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Text } from '../../../components/ui/Text';
 import { FIRST_PAGE } from '../../../db/paging';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
-import { useLanguage } from '../../../hooks/useLanguage';
 import { useSettings } from '../../../providers/RuntimeContext';
 import { cleanText } from '../../../utils/cleanText';
-import { formatDate } from '../../../utils/formatDate';
-import { formatPhone } from '../../../utils/phone';
 import { createCustomer, listCustomers } from '../repository/customerRepository';
+import { CustomerCard } from './CustomerCard';
 
 /** Matches a blank query and any part of a phone number, neither of which is a name. */
 const PHONE_QUERY_PATTERN = /^[\d\s+()ー\u2010-\u2015\u2212-]*$/;
@@ -33,7 +29,6 @@ interface CustomerPickerSheetProps {
 /** Finds a customer by name, kana or phone, or creates one with the typed name. Shown while mounted. */
 export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const inputLang = useSettings((settings) => settings.defaultApplicantLanguage);
   // A sheet of full height keeps the search field in position while the number of results changes.
   const windowHeight = useWindowDimensions().height;
@@ -62,19 +57,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
         )}
         {!customers && <QueryFallback query={matches} />}
         {customers?.map((customer) => (
-          <RecordCard
-            key={customer.id}
-            icon="person-outline"
-            title={customer.name}
-            details={[
-              customer.kana ?? '',
-              [customer.birthDate && formatDate(customer.birthDate, language), formatPhone(customer.phone)]
-                .filter(Boolean)
-                .join(' · '),
-            ]}
-            trailing={<Icon name="chevron-forward" size={18} color="muted" />}
-            onPress={() => select.run(customer.id)}
-          />
+          <CustomerCard key={customer.id} customer={customer} onPress={() => select.run(customer.id)} />
         ))}
         {customers?.length === 0 && (
           <Text color="muted" align="center">

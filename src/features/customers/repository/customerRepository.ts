@@ -1,13 +1,20 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor, WriteContext } from '../../../db/database';
 import type { RecordFields } from '../../../db/editableEntities';
 import type { Page } from '../../../db/paging';
-import { customers } from '../../../db/schema';
+import { customers, transactions } from '../../../db/schema';
 import { matchSearchText } from '../../../db/search';
 import { writeRecord } from '../../../db/writeRecord';
 import type { Customer } from '../../../types/records';
 
 export type CustomerChanges = Partial<Omit<RecordFields<'customer'>, 'createdAt' | 'deletedAt'>>;
+
+export interface CustomerOverview {
+  customer: Customer;
+  /** Voided and unfinished purchases are excluded from `purchaseCount` and `purchaseTotal`. */
+  purchaseCount: number;
+  purchaseTotal: number;
+}
 
 /** Every personal field, without a value. */
 export const BLANK_CUSTOMER = {
@@ -29,6 +36,29 @@ export async function findCustomer(db: Executor, customerId: string | null): Pro
   if (!customerId) return null;
   const customer = await db.select().from(customers).where(eq(customers.id, customerId)).get();
   return customer && !customer.deletedAt ? customer : null;
+}
+
+export async function getCustomerOverview(
+  db: Executor,
+  customerId: string,
+): Promise<CustomerOverview | null> {
+  const customer = await findCustomer(db, customerId);
+  if (!customer) return null;
+  const totals = await db
+    .select({ purchaseCount: count(), purchaseTotal: sql<number | null>`sum(${transactions.total})` })
+    .from(transactions)
+    .where(and(eq(transactions.customerId, customerId), eq(transactions.status, 'completed')))
+    .get();
+  return { customer, purchaseCount: totals?.purchaseCount ?? 0, purchaseTotal: totals?.purchaseTotal ?? 0 };
+}
+
+export async function countCustomers(db: Executor): Promise<number> {
+  const row = await db
+    .select({ customerCount: count() })
+    .from(customers)
+    .where(isNull(customers.deletedAt))
+    .get();
+  return row?.customerCount ?? 0;
 }
 
 /** Newest first. `query` matches name, kana and phone. */
