@@ -22,11 +22,17 @@ async function seedShopWithVoidedPurchase(context: WriteContext): Promise<void> 
   await seedPurchase(context, { voidReason: '金額の入力誤り' });
 }
 
+async function seedShopWithVietnamesePurchase(context: WriteContext): Promise<void> {
+  await seedShop(context, { docLang: 'vi' });
+  await seedPurchase(context);
+}
+
 const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   demo: seedDemoShop,
   emptyShop: seedShop,
   freeLimit: seedShopAtFreeLimit,
   incompleteSeller: seedShopWithIncompleteSeller,
+  vietnamesePurchase: seedShopWithVietnamesePurchase,
   voidedPurchase: seedShopWithVoidedPurchase,
 };
 

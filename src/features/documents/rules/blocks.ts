@@ -7,11 +7,16 @@ import { html } from './html';
 import { BOX_PADDING, CELL_PADDING, PORTRAIT_WIDTH, RULE_WIDTH, toCssLength } from './pageGeometry';
 import { renderParagraphs, TEXT_STYLES, type Block, type Paragraph } from './paragraphs';
 
-const SHOP_COLUMN_WIDTH = 200;
-const SELLER_COLUMN_WIDTH = 296;
+export const SHOP_COLUMN_WIDTH = 200;
+export const SELLER_COLUMN_WIDTH = 296;
 const TITLE_RULE_WIDTH = 2;
 
 export type Addressee = Pick<CustomerSnapshot, 'name' | 'inputLang'>;
+
+/** Returns the language that selects the Han glyph forms of the customer's name. */
+export function getNameLanguage({ inputLang }: Addressee): Language {
+  return inputLang === 'zh-Hans' ? 'zh-Hans' : 'ja';
+}
 
 /** `details` are the number and dates, which stand at the right of `title`. */
 export function renderTitleBlock(
@@ -33,7 +38,7 @@ export function renderTitleBlock(
   };
 }
 
-function renderShopColumn(shop: ShopSnapshot, language: Language): Block {
+export function renderShopColumn(shop: ShopSnapshot, language: Language): Block {
   const t = getTranslator(language);
   return renderParagraphs(
     [
@@ -56,7 +61,7 @@ export function renderPartiesBlock(
   const salutation: Paragraph = addressee
     ? {
         text: t('documents.addressee', { name: addressee.name }),
-        language: addressee.inputLang === 'zh-Hans' ? 'zh-Hans' : 'ja',
+        language: getNameLanguage(addressee),
       }
     : { text: t('documents.unnamedAddressee') };
   const name = renderParagraphs([{ ...salutation, style: 'heading' }], SELLER_COLUMN_WIDTH);

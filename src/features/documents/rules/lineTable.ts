@@ -4,8 +4,7 @@ import type { LineContent } from '../../../types/purchase';
 import { formatInteger, formatYen } from '../../../utils/formatYen';
 import { calculateLineTotal, calculateTotal, countItems } from '../../../utils/totals';
 import { PORTRAIT_WIDTH } from './pageGeometry';
-import type { Paragraph } from './paragraphs';
-import { buildTable, type Table, type TableCell, type TableColumn } from './table';
+import { buildTable, createTextCell, type Table, type TableCell, type TableColumn } from './table';
 
 const COLUMN_WIDTHS = { lineNumber: 33, condition: 68, quantity: 44, price: 86 };
 const ITEM_COLUMN_WIDTH =
@@ -15,12 +14,12 @@ const ITEM_COLUMN_WIDTH =
   COLUMN_WIDTHS.quantity -
   2 * COLUMN_WIDTHS.price;
 
-function createTextCell(text: string, style?: Paragraph['style']): TableCell {
-  return { paragraphs: [{ text, style }] };
-}
-
-/** Builds the item table of a portrait document, closed by its total. */
-export function buildLineTable(lines: readonly LineContent[], language: Language): Table {
+/** Builds the item table of a portrait document, closed by its total. `showsTaxExemption` marks non-taxable lines. */
+export function buildLineTable(
+  lines: readonly LineContent[],
+  language: Language,
+  { showsTaxExemption = false } = {},
+): Table {
   const t = getTranslator(language);
   const columns: TableColumn[] = [
     { label: t('documents.lineNumber'), width: COLUMN_WIDTHS.lineNumber, align: 'center' },
@@ -41,6 +40,7 @@ export function buildLineTable(lines: readonly LineContent[], language: Language
           { text: line.name, style: 'strong', language: 'ja' },
           { text: line.features, style: 'small', language: 'ja' },
           { text: serialNumber, style: 'small' },
+          { text: showsTaxExemption && line.taxExempt ? t('statement.tax.exempt') : '', style: 'small' },
         ],
       },
       createTextCell(t(`terms.condition.${line.condition}`)),

@@ -18,6 +18,8 @@ interface DocumentContent {
   name: string;
   fileName: string;
   sections: Section[];
+  /** Marks every page as void. */
+  isVoided?: boolean;
 }
 
 /** Renders the one HTML document that the preview, the PDF and the printer all use. */
@@ -27,15 +29,17 @@ export function renderDocument({
   name,
   fileName,
   sections,
+  isVoided = false,
 }: DocumentContent): PrintableDocument {
   const t = getTranslator(language);
   const pages = paginateSections(sections, getContentSize(orientation).height - RUNNING_HEADER_HEIGHT);
   const pageElements = pages.map((content, index) => {
     const runningHeader = html`<div class="running-header row">
       <p class="small">${name}</p>
+      ${isVoided && html`<p class="strong void-mark">${t('documents.voidMark')}</p>`}
       <p class="small">${t('documents.pageNumber', { page: index + 1, pageCount: pages.length })}</p>
     </div>`;
-    return html`<section class="page">${pages.length > 1 && runningHeader}${content}</section>`;
+    return html`<section class="page">${(isVoided || pages.length > 1) && runningHeader}${content}</section>`;
   });
   const root = html`<!DOCTYPE html>
     <html lang="${language}">

@@ -61,6 +61,10 @@ export function renderStylesheet(orientation: Orientation): Html {
       }
       th { border-top-color: currentColor; border-bottom-color: currentColor; }
       th, .summary td { background: ${paperColors.shade}; }
+      .fields th { border-color: ${paperColors.rule}; }
+      .fields th, .fields td { vertical-align: middle; }
+      .void-mark { align-self: flex-start; padding: 0 2.4rem; border: 0.1rem solid; letter-spacing: 0.2em; }
+      .signature { display: block; object-fit: contain; border-bottom: 0.05rem solid; }
       .left { text-align: left; }
       .center { text-align: center; }
       .right { text-align: right; }

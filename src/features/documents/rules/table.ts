@@ -20,6 +20,10 @@ export interface Table {
   rows: Block[];
 }
 
+export function createTextCell(text: string, style?: Paragraph['style']): TableCell {
+  return { paragraphs: [{ text, style }] };
+}
+
 function renderRow(columns: TableColumn[], cells: TableCell[], kind: 'header' | 'item' | 'summary'): Block {
   let columnIndex = 0;
   let contentHeight = 0;
