@@ -19,7 +19,7 @@ test.describe('with a Japanese interface', () => {
   test('acceptance 8: the statement PDF of a Vietnamese transaction is in Vietnamese', async ({ page }) => {
     const app = createPreviewApp(page, 'ja');
     await openPurchaseDetail(app, 'vietnamesePurchase');
-    await app.press(/明細書/);
+    await app.press(app.t('transactionDetail.statement'));
     const [text] = readPdfPages(await receiveSharedPdf(page, () => app.press(app.t('common.share'))));
 
     for (const expectedText of ['Bảng kê thu mua', 'Tiền mặt', 'Chịu thuế 10%', '7.500 yên', '681 yên']) {
