@@ -1,3 +1,92 @@
 import { defineMessages } from '../defineMessages';
 
-export const transactions = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
+export const transactions = defineMessages({
+  en: {
+    export: 'Export',
+    search: 'Customer or number',
+    searchScope: 'Searching all dates',
+    allDates: 'All dates',
+    chart: 'Purchase amounts by date: {{values}}',
+    empty: {
+      title: 'No purchases in this period',
+      message: 'Completed purchases appear here. Choose other dates, or start with an appraisal.',
+    },
+    range: {
+      today: 'Today',
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      custom: 'Dates',
+      title: 'Choose dates',
+      from: 'From',
+      to: 'To',
+      apply: 'Apply',
+      reversed: 'The end date is before the start date',
+    },
+  },
+  ja: {
+    export: 'CSV出力',
+    search: 'お客様名・取引番号',
+    searchScope: 'すべての期間から検索しています',
+    allDates: '全期間',
+    chart: '日付別の買取金額：{{values}}',
+    empty: {
+      title: 'この期間の取引はありません',
+      message: '完了した買取がここに表示されます。期間を変えるか、査定から始めてください。',
+    },
+    range: {
+      today: '今日',
+      thisMonth: '今月',
+      lastMonth: '先月',
+      custom: '期間指定',
+      title: '期間を指定',
+      from: '開始日',
+      to: '終了日',
+      apply: 'この期間にする',
+      reversed: '終了日が開始日より前になっています',
+    },
+  },
+  'zh-Hans': {
+    export: '导出',
+    search: '客户姓名或交易编号',
+    searchScope: '正在搜索所有日期',
+    allDates: '所有日期',
+    chart: '按日期的收购金额：{{values}}',
+    empty: {
+      title: '此期间没有交易',
+      message: '已完成的收购会显示在这里。请选择其他日期，或从估价开始。',
+    },
+    range: {
+      today: '今天',
+      thisMonth: '本月',
+      lastMonth: '上月',
+      custom: '自定义',
+      title: '选择日期范围',
+      from: '开始日期',
+      to: '结束日期',
+      apply: '确定',
+      reversed: '结束日期早于开始日期',
+    },
+  },
+  vi: {
+    export: 'Xuất CSV',
+    search: 'Tên khách hoặc số giao dịch',
+    searchScope: 'Đang tìm trong tất cả các ngày',
+    allDates: 'Tất cả các ngày',
+    chart: 'Tiền thu mua theo ngày: {{values}}',
+    empty: {
+      title: 'Không có giao dịch trong kỳ này',
+      message: 'Giao dịch đã hoàn tất sẽ hiện ở đây. Hãy chọn ngày khác hoặc bắt đầu định giá.',
+    },
+    range: {
+      today: 'Hôm nay',
+      thisMonth: 'Tháng này',
+      lastMonth: 'Tháng trước',
+      custom: 'Chọn ngày',
+      title: 'Chọn khoảng thời gian',
+      from: 'Từ ngày',
+      to: 'Đến ngày',
+      apply: 'Áp dụng',
+      reversed: 'Ngày kết thúc đang trước ngày bắt đầu',
+    },
+  },
+});

@@ -19,7 +19,12 @@ export function NextActions(): ReactElement {
         onPress={() => openTab('Ledger')}
         style={styles.button}
       />
-      <Button label={t('common.done')} onPress={() => openTab('Appraisals')} style={styles.button} />
+      <Button
+        variant="secondary"
+        label={t('common.done')}
+        onPress={() => openTab('Appraisals')}
+        style={styles.button}
+      />
     </Row>
   );
 }

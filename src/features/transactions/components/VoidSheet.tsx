@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { Banner } from '../../../components/ui/Banner';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { useAction } from '../../../hooks/useAction';
+import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { useToday } from '../../../hooks/useToday';
+import { useToast } from '../../../providers/ToastProvider';
+import type { Purchase } from '../../../types/purchase';
+import { formatDate } from '../../../utils/formatDate';
+import { formatYen } from '../../../utils/formatYen';
+import { getMonth, toJapanDate } from '../../../utils/japanTime';
+import { voidTransaction } from '../repository/voidRepository';
+import { voidFormSchema, type VoidForm } from '../rules/voidForm';
+
+interface VoidSheetProps {
+  purchase: Purchase;
+  onClose: () => void;
+}
+
+/** Shown while mounted. */
+export function VoidSheet({ purchase, onClose }: VoidSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const showToast = useToast();
+  const currentMonth = getMonth(useToday());
+  const purchaseMonth = getMonth(toJapanDate(purchase.completedAt));
+  const form = useForm<VoidForm>({ resolver: zodResolver(voidFormSchema), defaultValues: { reason: '' } });
+  const saveVoid = useDatabaseWrite(voidTransaction);
+  const submit = useAction(
+    () =>
+      form.handleSubmit(async ({ reason }) => {
+        await saveVoid(purchase.id, reason);
+        onClose();
+        showToast({ tone: 'success', message: t('transactionDetail.voided') });
+      })(),
+    'inline',
+  );
+
+  return (
+    <BottomSheet title={t('transactionDetail.voidTitle')} onClose={onClose}>
+      <Text color="secondary">
+        {t('transactionDetail.voidExplanation', {
+          number: purchase.number,
+          amount: formatYen(purchase.total, language),
+        })}
+      </Text>
+      {purchaseMonth < currentMonth && (
+        <Banner
+          tone="warning"
+          title={t('transactionDetail.earlierMonthTitle', {
+            month: formatDate(purchaseMonth, language, 'month'),
+          })}
+          message={t('transactionDetail.earlierMonthMessage')}
+        />
+      )}
+      <FormProvider {...form}>
+        <FormTextField name="reason" label={t('transactionDetail.reason')} returnKeyType="done" />
+      </FormProvider>
+      {submit.errorMessage && <Banner tone="error" message={submit.errorMessage} />}
+      <Button
+        variant="danger"
+        label={t('transactionDetail.voidAction')}
+        isLoading={submit.isRunning}
+        onPress={submit.run}
+      />
+      <Button variant="secondary" label={t('common.back')} onPress={onClose} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { shortTextSchema, toIssueMessage } from '../../../utils/fieldSchemas';
+
+export const voidFormSchema = z.object({
+  reason: shortTextSchema.min(1, toIssueMessage('transactionDetail.reasonRequired')),
+});
+export type VoidForm = z.infer<typeof voidFormSchema>;
