@@ -1,0 +1,23 @@
+import type { PreviewApp } from '../support/previewApp';
+import { captureScreens } from './captureScreens';
+
+async function openExports({ open, press, t }: PreviewApp, scenario: string) {
+  await open(scenario);
+  await press(t('common.tabs.transactions'), 'tab');
+  await press(t('transactions.export'));
+}
+
+captureScreens('exports', async (app) => {
+  const { press, capture, setFaults, t } = app;
+  await openExports(app, 'demo');
+  await capture('exports');
+  await press(t('exports.types.daily.title'), 'radio');
+  await setFaults({ isFileWriteFailing: true });
+  await press(t('exports.share'));
+  await capture('exports-failed');
+});
+
+captureScreens('exports without purchases', async (app) => {
+  await openExports(app, 'voidedPurchase');
+  await app.capture('exports-empty');
+});
