@@ -53,7 +53,7 @@ export const exports = defineMessages({
       },
       monthly: {
         title: '月別集計',
-        description: '期間内の月ごとの件数と合計',
+        description: '期間内の月ごとの合計',
       },
     },
     rowCount_other: '{{count}}行',
