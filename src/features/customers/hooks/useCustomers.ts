@@ -2,6 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useDatabaseQuery, usePagedQuery, type PagedQuery } from '../../../hooks/useDatabaseQuery';
 import type { Customer } from '../../../types/records';
 import {
+  listCustomerPurchases,
+  type PurchaseListItem,
+} from '../../transactions/repository/historyRepository';
+import {
   countCustomers,
   getCustomerOverview,
   listCustomers,
@@ -18,4 +22,10 @@ export function useCustomerCount(): UseQueryResult<number> {
 
 export function useCustomerOverview(customerId: string): UseQueryResult<CustomerOverview | null> {
   return useDatabaseQuery(['customerOverview', customerId], (db) => getCustomerOverview(db, customerId));
+}
+
+export function useCustomerPurchases(customerId: string): PagedQuery<PurchaseListItem> {
+  return usePagedQuery(['customerPurchases', customerId], (db, page) =>
+    listCustomerPurchases(db, customerId, page),
+  );
 }

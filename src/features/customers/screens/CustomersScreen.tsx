@@ -18,7 +18,7 @@ export function CustomersScreen(): ReactElement {
   const list = useCustomerList(searchQuery);
   const customerCount = useCustomerCount().data;
   const isSearching = searchQuery.trim() !== '';
-  const hasFloatingButton = isSearching || Boolean(list.error) || Boolean(list.data?.length);
+  const hasFloatingButton = !list.error && (isSearching || Boolean(list.data?.length));
   const openNewCustomer = (): void => navigation.navigate('CustomerEdit');
 
   return (
