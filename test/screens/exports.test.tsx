@@ -98,3 +98,15 @@ test.each([
   device.faults[fault] = false;
   expect(parseCsv((await shareFile(device, 'Retry')).bytes)).toHaveLength(2);
 });
+
+test('the transaction detail shares a CSV of that transaction alone', async () => {
+  const device = await launchShop(async (context) => {
+    await seedPurchase(context);
+    await seedPurchase(context, { customer: { name: 'Tran Mai' } });
+  });
+  await press(/Transactions/, 'tab');
+  await press(/Tran Mai/);
+
+  const rows = parseCsv((await shareFile(device, 'Share CSV')).bytes);
+  expect(rows.map((row) => row[2])).toEqual(['顧客名', 'Tran Mai']);
+});
