@@ -6,11 +6,12 @@ import type { Services } from '../../src/services/types';
 import { createBrowserFiles } from './browserFiles';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { browserViews } from './browserViews';
+import { createFakeBilling, type StoreAccount } from './fakeBilling';
 import { addSqliteFaults, throwIfFailing, type Faults } from './faults';
 import { toPrintableHtml } from './printableHtml';
 
 /** Services for the browser preview. Its "PDF" is printable HTML, and sharing a file downloads it. */
-export function createBrowserServices(faults: Faults): Services {
+export function createBrowserServices(faults: Faults, storeAccount: StoreAccount): Services {
   const files = createBrowserFiles(faults);
   return {
     sqlite: addSqliteFaults(expoSqlite, faults),
@@ -48,6 +49,7 @@ export function createBrowserServices(faults: Faults): Services {
       authenticate: async (promptMessage) => window.confirm(promptMessage),
     },
     haptics: { notify: () => undefined },
+    billing: createFakeBilling(faults, storeAccount),
     system: {
       deviceName: 'Browser preview',
       appVersion: appConfig.expo.version,

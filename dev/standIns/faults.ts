@@ -9,6 +9,9 @@ export interface Faults {
   isSharingFailing?: boolean;
   isFileWriteFailing?: boolean;
   isScreenLockDisabled?: boolean;
+  storeFailure?: 'unreachable' | 'timeout';
+  /** Ends `billing.buy` without a completed purchase. */
+  purchaseStatus?: 'cancelled' | 'pending';
 }
 
 export function throwIfFailing(isFailing: boolean | undefined, message: string): void {

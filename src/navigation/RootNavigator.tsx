@@ -6,6 +6,7 @@ import { colors } from '../config/theme';
 import { ApplicantGate } from '../features/applicant/components/ApplicantGate';
 import { AppraisalEditorScreen } from '../features/appraisals/screens/AppraisalEditorScreen';
 import { QuoteScreen } from '../features/appraisals/screens/QuoteScreen';
+import { useEntitlementRefresh } from '../features/billing/hooks/useEntitlementRefresh';
 import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
 import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
 import { CustomerEditScreen } from '../features/customers/screens/CustomerEditScreen';
@@ -40,6 +41,7 @@ function OnboardingStack(): ReactElement {
 }
 
 function ShopStack(): ReactElement {
+  useEntitlementRefresh();
   return (
     <ApplicantGate>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -92,6 +92,26 @@ export interface Haptics {
   notify: (outcome: 'success' | 'error') => void;
 }
 
+export interface Entitlement {
+  productId: string;
+  pro: boolean;
+}
+
+export type BillingResult =
+  { status: 'completed'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' };
+
+/** The app store's billing for Pro. Each request rejects when the store gives no definite response. */
+export interface Billing {
+  /** Returns the price as the store formats it, in the account's currency. */
+  getPrice: () => Promise<string>;
+  /** Shows no system prompt. */
+  getEntitlement: () => Promise<Entitlement>;
+  buy: () => Promise<BillingResult>;
+  restore: () => Promise<BillingResult>;
+  /** Calls `listener` when a purchase changes outside `buy`. Returns the function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+}
+
 export interface System {
   deviceName: string;
   appVersion: string;
@@ -136,6 +156,7 @@ export interface Services {
   signatureRenderer: SignatureRenderer;
   screenLock: ScreenLock;
   haptics: Haptics;
+  billing: Billing;
   system: System;
   views: NativeViews;
 }

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createElement } from 'react';
+import { createFakeBilling, type StoreAccount } from '../../dev/standIns/fakeBilling';
 import { addSqliteFaults, throwIfFailing, type Faults } from '../../dev/standIns/faults';
 import { toPrintableHtml } from '../../dev/standIns/printableHtml';
 import { openDatabase } from '../../src/db/openDatabase';
@@ -37,7 +38,11 @@ export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
  * One phone: real SQLite and files in a temporary directory, a settable clock, and fault switches.
  * `database` is a second connection for seeding before a launch and for assertions.
  */
-export async function createTestDevice({ now = DEFAULT_NOW, locale = 'en-US' } = {}) {
+export async function createTestDevice({
+  now = DEFAULT_NOW,
+  locale = 'en-US',
+  storeAccount = {} as StoreAccount,
+} = {}) {
   const directory = mkdtempSync(path.join(tmpdir(), 'mekiki-'));
   const databasePath = path.join(directory, 'mekiki.db');
   const faults: Faults = {};
@@ -83,6 +88,7 @@ export async function createTestDevice({ now = DEFAULT_NOW, locale = 'en-US' } =
       authenticate: jest.fn(async () => true),
     },
     haptics: { notify: jest.fn() },
+    billing: createFakeBilling(faults, storeAccount),
     system: {
       deviceName: 'Test phone',
       appVersion: '1.0.0',
@@ -103,5 +109,5 @@ export async function createTestDevice({ now = DEFAULT_NOW, locale = 'en-US' } =
     await database.close();
     rmSync(directory, { recursive: true, force: true });
   });
-  return { services, database, databasePath, faults, state, sharedFiles, printJobs };
+  return { services, database, databasePath, faults, state, storeAccount, sharedFiles, printJobs };
 }

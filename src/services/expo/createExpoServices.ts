@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
 import type { Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { storeBilling } from './billing';
 import { expoCrypto } from './crypto';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
@@ -33,6 +34,7 @@ export function createExpoServices(): Services {
     signatureRenderer: svgSignatureRenderer,
     screenLock: expoScreenLock,
     haptics: expoHaptics,
+    billing: storeBilling,
     system: expoSystem,
     views: { DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker, HtmlViewer },
   };
