@@ -1,6 +1,36 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TabScreen } from '../../../components/layout/TabScreen';
+import { QueryFallback } from '../../../components/ui/QueryFallback';
+import { spacing } from '../../../config/theme';
+import { InformationGroup } from '../components/InformationGroup';
+import { LanguageGroup } from '../components/LanguageGroup';
+import { PlanGroup } from '../components/PlanGroup';
+import { SecurityGroup } from '../components/SecurityGroup';
+import { ShopGroup } from '../components/ShopGroup';
+import { useShop } from '../hooks/useShop';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="SettingsScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const shop = useShop();
+  return (
+    <TabScreen title={t('common.tabs.settings')} overline={shop.data?.name}>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        {shop.data ? (
+          <>
+            <ShopGroup shop={shop.data} />
+            <LanguageGroup documentLanguage={shop.data.docLang} />
+            <SecurityGroup />
+            <PlanGroup isPro={shop.data.pro} />
+            <InformationGroup />
+          </>
+        ) : (
+          <QueryFallback query={shop} />
+        )}
+      </ScrollView>
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg } });
