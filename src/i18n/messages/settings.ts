@@ -103,7 +103,7 @@ export const settings = defineMessages({
     },
     licenses: {
       title: 'オープンソースライセンス',
-      hint: 'Mekikiが使用しているライブラリとフォント',
+      hint: '使用ライブラリとフォント',
     },
   },
   'zh-Hans': {
