@@ -7,6 +7,11 @@ import {
   listAppraisals,
 } from '../../src/features/appraisals/repository/appraisalListRepository';
 import { getLedgerTotal, listLedgerEntries } from '../../src/features/ledger/repository/ledgerRepository';
+import {
+  getRangeSummary,
+  listCustomerPurchases,
+  listHistory,
+} from '../../src/features/transactions/repository/historyRepository';
 import { createTestDevice } from '../support/testDevice';
 
 type Read = (db: Executor) => Promise<unknown>;
@@ -47,6 +52,21 @@ test.each<[string, string, Read]>([
     (db) => listAppraisals(db, { filter: 'declined', searchQuery: 'watch' }, FIRST_PAGE),
   ],
   ['daily total', 'COVERING INDEX transactions_by_date', (db) => getDailyTotal(db, '2027-01-10')],
+  [
+    'history search',
+    'INDEX transactions_by_date',
+    (db) => listHistory(db, { range: null, searchQuery: 'lan' }, FIRST_PAGE),
+  ],
+  [
+    'range summary',
+    'COVERING INDEX transactions_by_date',
+    (db) => getRangeSummary(db, { from: '2027-01-01', to: '2027-01-31' }),
+  ],
+  [
+    'customer purchases',
+    'INDEX transactions_by_customer',
+    (db) => listCustomerPurchases(db, 'customer-id', FIRST_PAGE),
+  ],
   ['ledger month', 'INDEX ledger_entries_by_date', (db) => listLedgerEntries(db, MONTH, FIRST_PAGE)],
   ['ledger search', 'INDEX ledger_entries_by_date', (db) => listLedgerEntries(db, SEARCH, FIRST_PAGE)],
   ['ledger month total', 'COVERING INDEX ledger_entries_by_date', (db) => getLedgerTotal(db, MONTH)],

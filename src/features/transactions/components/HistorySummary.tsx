@@ -5,6 +5,7 @@ import { PanelCard } from '../../../components/layout/HeaderPanel';
 import { Column, Row } from '../../../components/layout/Stack';
 import { Amount } from '../../../components/ui/Amount';
 import { Text } from '../../../components/ui/Text';
+import { spacing } from '../../../config/theme';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { formatDateRange } from '../../../utils/dateRange';
 import { formatYen } from '../../../utils/formatYen';
@@ -53,7 +54,7 @@ export function HistorySummary({ range, summary, hasFailed, today }: HistorySumm
           <PurchaseChart buckets={buildChartBuckets(elapsedRange, summary.dailyTotals)} today={today} />
         )}
       </Row>
-      <Row gap="none" justify="space-between" isWrapping>
+      <Row gap="none" justify="space-between" isWrapping style={styles.payments}>
         {(['cash', 'transfer'] as const).map((method) => (
           <Text key={method} variant="caption" color="onPanelMuted">
             {`${t(`terms.paymentMethod.${method}`)} ${formatYen(summary[`${method}Total`], language)}`}
@@ -64,4 +65,4 @@ export function HistorySummary({ range, summary, hasFailed, today }: HistorySumm
   );
 }
 
-const styles = StyleSheet.create({ totals: { flexShrink: 1 } });
+const styles = StyleSheet.create({ totals: { flexShrink: 1 }, payments: { columnGap: spacing.md } });
