@@ -106,6 +106,18 @@ test('a void without a reason is refused', async () => {
   expect(screen.queryByText(/This changes the totals/)).not.toBeOnTheScreen();
 });
 
+test('the void reason survives a dismissal of the sheet', async () => {
+  await openTwoPurchases();
+  await press(/Alex Carter/);
+  await press('Void transaction');
+  await typeText('Reason', 'Wrong amount');
+  await press('Back');
+  expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen();
+  await press('Void transaction');
+
+  expect(await screen.findByDisplayValue('Wrong amount')).toBeOnTheScreen();
+});
+
 test('voiding a purchase of an earlier month warns about its totals', async () => {
   await openTwoPurchases('2026-12-15T03:00:00.000Z');
   await press('Last month', 'radio');

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Banner } from '../../../components/ui/Banner';
@@ -17,21 +16,22 @@ import { formatDate } from '../../../utils/formatDate';
 import { formatYen } from '../../../utils/formatYen';
 import { getMonth, toJapanDate } from '../../../utils/japanTime';
 import { voidTransaction } from '../repository/voidRepository';
-import { voidFormSchema, type VoidForm } from '../rules/voidForm';
+import type { VoidForm } from '../rules/voidForm';
 
 interface VoidSheetProps {
   purchase: Purchase;
+  /** Owned by the caller, so that the reason survives a dismissal of the sheet. */
+  form: UseFormReturn<VoidForm>;
   onClose: () => void;
 }
 
 /** Shown while mounted. */
-export function VoidSheet({ purchase, onClose }: VoidSheetProps): ReactElement {
+export function VoidSheet({ purchase, form, onClose }: VoidSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const showToast = useToast();
   const currentMonth = getMonth(useToday());
   const purchaseMonth = getMonth(toJapanDate(purchase.completedAt));
-  const form = useForm<VoidForm>({ resolver: zodResolver(voidFormSchema), defaultValues: { reason: '' } });
   const saveVoid = useDatabaseWrite(voidTransaction);
   const submit = useAction(
     () =>
