@@ -149,6 +149,23 @@ describe('plan', () => {
     ).toBeOnTheScreen();
   });
 
+  test('Restore purchases activates the Pro plan of the store account', async () => {
+    const device = await openSettings();
+    await findRow('Free plan', '0/10 used');
+    device.storeAccount.pro = true;
+    await press('Restore purchases');
+    await screen.findByText(getTranslator('en')('billing.restored'));
+    expect(await findRow('Pro plan', 'Unlimited appraisals')).toBeOnTheScreen();
+  });
+
+  test('Restore purchases keeps the cached plan when the store is unreachable', async () => {
+    const device = await openSettings(undefined, { pro: true });
+    device.faults.storeFailure = 'unreachable';
+    await press('Restore purchases');
+    await screen.findByText(/Couldn’t reach the store/);
+    expect(await findRow('Pro plan', 'Unlimited appraisals')).toBeOnTheScreen();
+  });
+
   test('the Pro plan shows no limit', async () => {
     await openSettings(undefined, { pro: true });
     expect(await findRow('Pro plan', 'Unlimited appraisals')).toBeOnTheScreen();
