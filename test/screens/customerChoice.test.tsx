@@ -48,7 +48,7 @@ describe('customer search', () => {
     const sheet = within(await screen.findByTestId('sheet'));
     await sheet.findByText(otherName);
     await typeText(SEARCH_LABEL, query);
-    await waitFor(() => expect(sheet.queryByText(otherName)).toBeNull());
+    await waitFor(() => expect(sheet.queryByText(otherName)).not.toBeOnTheScreen());
     expect(sheet.getByText(expectedName)).toBeOnTheScreen();
   });
 
@@ -115,7 +115,7 @@ describe('customer form', () => {
     await press('Save');
     await screen.findByText('That date doesn’t exist');
     await typeText(label, correctedValue);
-    await waitFor(() => expect(screen.queryByText('That date doesn’t exist')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('That date doesn’t exist')).not.toBeOnTheScreen());
   });
 
   test('keeps the input and stores nothing when the save fails', async () => {
@@ -139,7 +139,7 @@ describe('customer form', () => {
     await press('Fill in');
     await press('Student', 'radio');
     await saveCustomer();
-    await waitFor(() => expect(screen.queryByText('Needed before completion')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Needed before completion')).not.toBeOnTheScreen());
     expect(screen.getByText('Student')).toBeOnTheScreen();
   });
 });

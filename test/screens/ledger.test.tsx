@@ -62,7 +62,7 @@ test('a category chip filters the entries', async () => {
   await openLedger();
   await press('Clothing', 'radio');
 
-  await waitFor(() => expect(screen.queryByText('Watch')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Watch')).not.toBeOnTheScreen());
   expect(await screen.findByText('Scarf')).toBeVisible();
 });
 

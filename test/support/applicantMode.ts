@@ -27,6 +27,8 @@ export async function launchLocked({
   const settingsStore = await loadSettingsStore(device.services);
   await settingsStore.getState().updateSettings({ applicantLock: { step, appraisalId, language } });
   await launchApp(device);
-  await waitFor(() => expect(screen.queryByLabelText(getTranslator(language)('common.loading'))).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText(getTranslator(language)('common.loading'))).not.toBeOnTheScreen(),
+  );
   return { device, appraisalId };
 }
