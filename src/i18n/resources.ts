@@ -11,10 +11,13 @@ import { consentForm } from './messages/consentForm';
 import { customerForm } from './messages/customerForm';
 import { customerStep } from './messages/customerStep';
 import { customers } from './messages/customers';
+import { devices } from './messages/devices';
 import { documents } from './messages/documents';
 import { editor } from './messages/editor';
 import { errors } from './messages/errors';
 import { exports } from './messages/exports';
+import { feed } from './messages/feed';
+import { join } from './messages/join';
 import { ledger } from './messages/ledger';
 import { onboarding } from './messages/onboarding';
 import { photos } from './messages/photos';
@@ -23,6 +26,8 @@ import { quote } from './messages/quote';
 import { settings } from './messages/settings';
 import { shop } from './messages/shop';
 import { statement } from './messages/statement';
+import { sync } from './messages/sync';
+import { syncErrors } from './messages/syncErrors';
 import { terms } from './messages/terms';
 import { transactionDetail } from './messages/transactionDetail';
 import { transactions } from './messages/transactions';
@@ -39,10 +44,13 @@ const SECTIONS = {
   customerForm,
   customerStep,
   customers,
+  devices,
   documents,
   editor,
   errors,
   exports,
+  feed,
+  join,
   ledger,
   onboarding,
   photos,
@@ -51,6 +59,8 @@ const SECTIONS = {
   settings,
   shop,
   statement,
+  sync,
+  syncErrors,
   terms,
   transactionDetail,
   transactions,

@@ -10,8 +10,12 @@ import { useEntitlementRefresh } from '../features/billing/hooks/useEntitlementR
 import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
 import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
 import { CustomerEditScreen } from '../features/customers/screens/CustomerEditScreen';
+import { DevicesScreen } from '../features/devices/screens/DevicesScreen';
+import { JoinScreen } from '../features/devices/screens/JoinScreen';
 import { DocumentScreen } from '../features/documents/screens/DocumentScreen';
 import { ExportsScreen } from '../features/exports/screens/ExportsScreen';
+import { ArticleScreen } from '../features/feed/screens/ArticleScreen';
+import { FeedScreen } from '../features/feed/screens/FeedScreen';
 import { ShopSetupScreen } from '../features/onboarding/screens/ShopSetupScreen';
 import { WelcomeScreen } from '../features/onboarding/screens/WelcomeScreen';
 import { CompletionScreen } from '../features/purchase/screens/CompletionScreen';
@@ -20,6 +24,7 @@ import { CustomerStepScreen } from '../features/purchase/screens/CustomerStepScr
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { LicensesScreen } from '../features/settings/screens/LicensesScreen';
 import { ShopProfileScreen } from '../features/settings/screens/ShopProfileScreen';
+import { SyncStatusScreen } from '../features/sync/screens/SyncStatusScreen';
 import { TransactionDetailScreen } from '../features/transactions/screens/TransactionDetailScreen';
 import { useDeviceRole } from '../hooks/useDeviceRole';
 import { TabNavigator } from './TabNavigator';
@@ -36,6 +41,7 @@ function OnboardingStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+      <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );
 }
@@ -59,6 +65,11 @@ function ShopStack(): ReactElement {
         <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="Feed" component={FeedScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </ApplicantGate>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DeviceRole, FeedKind } from '../constants/enums';
 import type { DateRange } from '../utils/japanTime';
 
 export type TabRoutes = {
@@ -28,6 +29,11 @@ export type StackRoutes = {
   ShopProfile: undefined;
   About: undefined;
   Licenses: undefined;
+  Devices: undefined;
+  Join: { role: DeviceRole };
+  SyncStatus: undefined;
+  Feed: { kind: FeedKind };
+  Article: { feedItemId: string };
   Paywall: undefined;
 };
 

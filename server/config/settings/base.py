@@ -4,6 +4,11 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "apps.core",
+    "apps.devices",
+    "apps.sync",
+    "apps.photos",
+    "apps.feed",
+    "apps.maintenance",
 ]
 MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
 ROOT_URLCONF = "config.urls"

@@ -98,3 +98,26 @@ export const feedItems = sqliteTable(
 export const readFeedItems = sqliteTable('read_feed_items', {
   feedItemId: text().primaryKey(),
 });
+
+/** Holds one row while this device is paired. The token is in secure storage. */
+export const serverConnections = sqliteTable('server_connections', {
+  deviceId: text().primaryKey(),
+  shopId: text().notNull(),
+  role: text({ enum: DEVICE_ROLES }).notNull(),
+  address: text().notNull(),
+  /** Null until the first page has been stored. */
+  cursor: text(),
+  lastSyncedAt: text(),
+});
+
+/** Changes that the server refused, with their content. */
+export const syncProblems = sqliteTable('sync_problems', {
+  id: text().primaryKey(),
+  entity: text({ enum: SYNCED_ENTITIES }).notNull(),
+  recordId: text().notNull(),
+  code: text().notNull(),
+  message: text().notNull(),
+  /** The refused change, as it was sent. */
+  change: text({ mode: 'json' }).$type<{ fields: Record<string, unknown> }>().notNull(),
+  refusedAt: text().notNull(),
+});

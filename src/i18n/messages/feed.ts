@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const feed = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });

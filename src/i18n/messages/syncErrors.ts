@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const syncErrors = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
