@@ -128,3 +128,8 @@ export const ledgerCorrections = sqliteTable(
   },
   (table) => [index('ledger_corrections_by_ledger_entry').on(table.ledgerEntryId)],
 );
+
+/** Maintained by a trigger: the appraisals that have had several completed purchases at once. */
+export const duplicatedAppraisals = sqliteTable('duplicated_appraisals', {
+  appraisalId: text().primaryKey(),
+});
