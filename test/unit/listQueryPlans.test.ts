@@ -7,6 +7,7 @@ import {
   listAppraisals,
 } from '../../src/features/appraisals/repository/appraisalListRepository';
 import { getLedgerTotal, listLedgerEntries } from '../../src/features/ledger/repository/ledgerRepository';
+import { listDuplicatePurchases } from '../../src/features/sync/repository/conflictRepository';
 import {
   getRangeSummary,
   listCustomerPurchases,
@@ -76,4 +77,12 @@ test.each<[string, string, Read]>([
 
   expect(steps.join('\n')).toContain(expectedIndex);
   expect(steps.filter((step) => /^SCAN \w+$|AUTOMATIC/.test(step))).toEqual([]);
+});
+
+test('the duplicate purchase query reads transactions only by appraisal', async () => {
+  const steps = await explainQueries(listDuplicatePurchases);
+
+  expect(steps.filter((step) => step.includes('transactions'))).toEqual([
+    expect.stringContaining('SEARCH transactions USING INDEX transactions_by_appraisal'),
+  ]);
 });

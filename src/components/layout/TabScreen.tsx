@@ -5,18 +5,27 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { HeaderPanel, type HeaderPanelProps } from './HeaderPanel';
 import { Page } from './Page';
 
-interface TabScreenProps extends Omit<HeaderPanelProps, 'children'> {
+export interface TabScreenProps extends Omit<HeaderPanelProps, 'children'> {
   /** A `PanelCard`. It gives its space to the results while the keyboard is open. */
   summary?: ReactNode;
-  /** Banners, search and filters, fixed above the list. */
+  /** A notice directly below the panel. */
+  banner?: ReactNode;
+  /** Search and filters, fixed above the list. */
   controls?: ReactNode;
   children: ReactNode;
 }
 
-export function TabScreen({ summary, controls, children, ...panelProps }: TabScreenProps): ReactElement {
+export function TabScreen({
+  summary,
+  banner,
+  controls,
+  children,
+  ...panelProps
+}: TabScreenProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Page layout="fill" header={<HeaderPanel {...panelProps}>{!isKeyboardVisible && summary}</HeaderPanel>}>
+      {banner}
       {controls && <View style={styles.controls}>{controls}</View>}
       {children}
     </Page>

@@ -14,12 +14,14 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
 };
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   title?: string;
   message?: string;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
+  /** Makes the text a button, separate from `action`. */
+  onPress?: () => unknown;
 }
 
 export function Banner({
@@ -28,26 +30,38 @@ export function Banner({
   message,
   icon = DEFAULT_ICONS[tone],
   action,
+  onPress,
 }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
+  const content = (
+    <>
+      {title && (
+        <Text variant="label" color={foreground}>
+          {title}
+        </Text>
+      )}
+      {message && (
+        <Text variant={title ? 'caption' : 'small'} color={foreground}>
+          {message}
+        </Text>
+      )}
+    </>
+  );
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />
-      <Column gap="none" isFlexible>
-        {title && (
-          <Text variant="label" color={foreground}>
-            {title}
-          </Text>
-        )}
-        {message && (
-          <Text variant={title ? 'caption' : 'small'} color={foreground}>
-            {message}
-          </Text>
-        )}
-      </Column>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.textButton}>
+          {content}
+        </Touchable>
+      ) : (
+        <Column gap="none" isFlexible>
+          {content}
+        </Column>
+      )}
       {action && (
         <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
           <Text variant="label" color={foreground} align="right" style={styles.actionLabel}>
@@ -66,6 +80,13 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: spacing.md,
     borderRadius: radius.control,
+  },
+  textButton: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+    justifyContent: 'center',
   },
   action: {
     minHeight: sizes.touchTarget,

@@ -34,7 +34,7 @@ export interface RangeSummary extends PurchaseTotals {
 }
 
 // The nullable columns are set on every completed or voided transaction.
-const LIST_COLUMNS = {
+export const PURCHASE_LIST_COLUMNS = {
   id: transactions.id,
   status: transactions.status,
   paymentMethod: transactions.paymentMethod,
@@ -64,7 +64,7 @@ export function listHistory(
   page: Page,
 ): Promise<PurchaseListItem[]> {
   return db
-    .select(LIST_COLUMNS)
+    .select(PURCHASE_LIST_COLUMNS)
     .from(transactions)
     .where(matchCriteria(criteria))
     .orderBy(desc(transactions.completedDate), desc(transactions.completedAt), desc(transactions.number))
@@ -79,7 +79,7 @@ export function listCustomerPurchases(
   page: Page,
 ): Promise<PurchaseListItem[]> {
   return db
-    .select(LIST_COLUMNS)
+    .select(PURCHASE_LIST_COLUMNS)
     .from(transactions)
     .where(and(eq(transactions.customerId, customerId), isNotNull(transactions.completedAt)))
     .orderBy(desc(transactions.completedAt), desc(transactions.number))
@@ -95,7 +95,7 @@ export async function getRangeSummary(
 ): Promise<RangeSummary> {
   const dailyTotals = await db
     .select({
-      date: LIST_COLUMNS.completedDate,
+      date: PURCHASE_LIST_COLUMNS.completedDate,
       purchaseCount: count(),
       total: sql<number>`sum(${transactions.total})`,
       cashTotal: sumPayments('cash'),
