@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.sync.views import EntitlementCountView, SyncView
+
+urlpatterns = [
+    path("sync", SyncView.as_view()),
+    path("entitlement-count", EntitlementCountView.as_view()),
+]

@@ -1,0 +1,14 @@
+MAX_PUSH_CHANGE_COUNT = 2_000
+MAX_PAGE_CHANGE_COUNT = 2_000
+MAX_PAGE_BYTE_COUNT = 3 * 1024 * 1024
+MAX_CLOCK_SKEW_MS = 5 * 60 * 1000
+
+MAX_SHORT_TEXT_LENGTH = 200
+MAX_LONG_TEXT_LENGTH = 2_000
+MAX_QUANTITY = 99_999
+MAX_UNIT_PRICE_YEN = 99_999_999
+MAX_INT32 = 2**31 - 1
+MAX_SAFE_INTEGER = 2**53 - 1
+
+# The law bans collecting a My Number or a health insurance number, which `other` may be.
+DOCUMENT_TYPES_WITHOUT_NUMBER = ("my_number", "other")
