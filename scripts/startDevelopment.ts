@@ -1,5 +1,8 @@
 /** Starts Expo, and the shop server when PostgreSQL answers. Arguments are passed to `expo start`. */
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+if (existsSync('.env')) process.loadEnvFile();
 
 const SERVER_PORT = process.env.SERVER_PORT ?? '8000';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8081';
@@ -41,6 +44,7 @@ function startServer(): void {
   });
   process.on('exit', () => server.kill());
   console.log(`Shop server: http://localhost:${SERVER_PORT}`);
+  runManagementCommand('create_setup_code', '--if-unpaired');
 }
 
 const databaseProblem = prepareDatabase();

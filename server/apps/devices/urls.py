@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.devices.views import DeviceDetailView, DeviceListView, PairingCodeView, PairView
+
+urlpatterns = [
+    path("pair", PairView.as_view()),
+    path("pairing-codes", PairingCodeView.as_view()),
+    path("devices", DeviceListView.as_view()),
+    path("devices/<uuid:device_id>", DeviceDetailView.as_view()),
+]
