@@ -6,6 +6,7 @@ import { prepareInstallation } from '../../src/providers/runtime';
 import type { Services } from '../../src/services/types';
 import { seedAppraisal, seedPurchase, seedShop, seedUnfinishedPurchase } from './builders';
 import { seedDemoShop } from './demoShop';
+import { seedUnregisteredDevice } from './syncConflicts';
 
 async function seedShopAtFreeLimit(context: WriteContext): Promise<void> {
   await seedShop(context);
@@ -32,6 +33,7 @@ const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   emptyShop: seedShop,
   freeLimit: seedShopAtFreeLimit,
   incompleteSeller: seedShopWithIncompleteSeller,
+  unregisteredDevice: seedUnregisteredDevice,
   vietnamesePurchase: seedShopWithVietnamesePurchase,
   voidedPurchase: seedShopWithVoidedPurchase,
 };

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { TabScreen } from '../../../components/layout/TabScreen';
 import { Button } from '../../../components/ui/Button';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { PagedList } from '../../../components/ui/PagedList';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useToday } from '../../../hooks/useToday';
 import { useShop } from '../../settings/hooks/useShop';
+import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { AppraisalListCard } from '../components/AppraisalListCard';
 import { DailySummary } from '../components/DailySummary';
 import { useAppraisalList } from '../hooks/useAppraisalList';
@@ -77,7 +77,7 @@ export function AppraisalsScreen(): ReactElement {
   }
 
   return (
-    <TabScreen
+    <SyncTabScreen
       title={t('common.tabs.appraisals')}
       overline={shop.data?.name}
       summary={<DailySummary today={today} />}
@@ -98,6 +98,6 @@ export function AppraisalsScreen(): ReactElement {
     >
       <PagedList query={list} renderRow={renderRow} emptyState={renderEmptyState()} />
       {hasFloatingButton && <FloatingButton label={t('appraisals.new')} onPress={startAppraisal} />}
-    </TabScreen>
+    </SyncTabScreen>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../../components/layout/TabScreen';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { FloatingButton } from '../../../components/ui/FloatingButton';
 import { NoResults } from '../../../components/ui/NoResults';
 import { PagedList } from '../../../components/ui/PagedList';
 import { SearchField } from '../../../components/ui/SearchField';
+import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { CustomerCard } from '../components/CustomerCard';
 import { useCustomerCount, useCustomerList } from '../hooks/useCustomers';
 
@@ -22,7 +22,7 @@ export function CustomersScreen(): ReactElement {
   const openNewCustomer = (): void => navigation.navigate('CustomerEdit');
 
   return (
-    <TabScreen
+    <SyncTabScreen
       title={t('common.tabs.customers')}
       overline={customerCount === undefined ? undefined : t('customers.count', { count: customerCount })}
       controls={
@@ -56,6 +56,6 @@ export function CustomersScreen(): ReactElement {
         }
       />
       {hasFloatingButton && <FloatingButton label={t('customers.new')} onPress={openNewCustomer} />}
-    </TabScreen>
+    </SyncTabScreen>
   );
 }

@@ -12,6 +12,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatDateRange, getPresetRange } from '../../../utils/dateRange';
 import { ExportFooter } from '../components/ExportFooter';
+import { SyncCoverageWarning } from '../components/SyncCoverageWarning';
 import { useRangeExport } from '../hooks/useRangeExport';
 import { EXPORT_TYPES, type ExportType } from '../repository/exporters';
 
@@ -38,6 +39,7 @@ export function ExportsScreen({ route }: ScreenProps<'Exports'>): ReactElement {
           {formatDateRange(range, language, today)}
         </Text>
       </Column>
+      <SyncCoverageWarning range={range} />
       <Column gap="sm" role="radiogroup" aria-label={t('exports.type')}>
         <SectionTitle title={t('exports.type')} />
         {EXPORT_TYPES.map((option) => (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { TabScreen } from '../../../components/layout/TabScreen';
 import { ChipGroup, type ChipOption } from '../../../components/ui/ChipGroup';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { NoResults } from '../../../components/ui/NoResults';
@@ -14,6 +13,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { LedgerEntry } from '../../../types/records';
 import { formatDate } from '../../../utils/formatDate';
 import { getMonth } from '../../../utils/japanTime';
+import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { LedgerEntryCard } from '../components/LedgerEntryCard';
 import { LedgerSummary } from '../components/LedgerSummary';
 import { useLedgerEntries } from '../hooks/useLedger';
@@ -51,7 +51,7 @@ export function LedgerScreen(): ReactElement {
   }
 
   return (
-    <TabScreen
+    <SyncTabScreen
       title={t('ledger.title')}
       summary={
         <LedgerSummary
@@ -84,6 +84,6 @@ export function LedgerScreen(): ReactElement {
           )
         }
       />
-    </TabScreen>
+    </SyncTabScreen>
   );
 }

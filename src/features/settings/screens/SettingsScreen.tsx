@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { TabScreen } from '../../../components/layout/TabScreen';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { spacing } from '../../../config/theme';
+import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { InformationGroup } from '../components/InformationGroup';
 import { LanguageGroup } from '../components/LanguageGroup';
 import { PlanGroup } from '../components/PlanGroup';
@@ -15,7 +15,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const shop = useShop();
   return (
-    <TabScreen title={t('common.tabs.settings')} overline={shop.data?.name}>
+    <SyncTabScreen title={t('common.tabs.settings')} overline={shop.data?.name}>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         {shop.data ? (
           <>
@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
           <QueryFallback query={shop} />
         )}
       </ScrollView>
-    </TabScreen>
+    </SyncTabScreen>
   );
 }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DateRangeChips } from '../../../components/forms/DateRangeChips';
 import { PanelButton } from '../../../components/layout/HeaderPanel';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { TabScreen } from '../../../components/layout/TabScreen';
 import { Amount } from '../../../components/ui/Amount';
 import { Banner } from '../../../components/ui/Banner';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -15,6 +14,7 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useToday';
 import { isInSameYear } from '../../../utils/dateRange';
 import { formatDate } from '../../../utils/formatDate';
+import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { HistorySummary } from '../components/HistorySummary';
 import { PurchaseCard } from '../components/PurchaseCard';
 import { useHistory, useHistoryRange, useHistorySummary } from '../hooks/useHistory';
@@ -59,7 +59,7 @@ export function TransactionsScreen(): ReactElement {
   }
 
   return (
-    <TabScreen
+    <SyncTabScreen
       title={t('common.tabs.transactions')}
       actions={
         <PanelButton
@@ -108,6 +108,6 @@ export function TransactionsScreen(): ReactElement {
           )
         }
       />
-    </TabScreen>
+    </SyncTabScreen>
   );
 }

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { TabScreen, type TabScreenProps } from '../../../components/layout/TabScreen';
+import { SyncBanner } from './SyncBanner';
+import { SyncPill } from './SyncPill';
+
+/** A `TabScreen` that shows the sync status. */
+export function SyncTabScreen({ actions, ...props }: Omit<TabScreenProps, 'banner'>): ReactElement {
+  return (
+    <TabScreen
+      {...props}
+      banner={<SyncBanner />}
+      actions={
+        <>
+          <SyncPill />
+          {actions}
+        </>
+      }
+    />
+  );
+}
