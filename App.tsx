@@ -6,6 +6,7 @@ import { matchLanguage } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppProviders } from './src/providers/AppProviders';
 import { LanguageProvider } from './src/providers/LanguageProvider';
+import { EraseDeviceContext } from './src/providers/useEraseDevice';
 import { useStartup } from './src/providers/useStartup';
 import type { Services } from './src/services/types';
 
@@ -16,7 +17,9 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         {startup.status === 'ready' && (
           <AppProviders runtime={startup.runtime}>
-            <RootNavigator />
+            <EraseDeviceContext value={startup.eraseDevice}>
+              <RootNavigator />
+            </EraseDeviceContext>
           </AppProviders>
         )}
         {startup.status === 'failed' && (

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import appConfig from '../../app.json';
 import { expoCrypto } from '../../src/services/expo/crypto';
+import { createSocket } from '../../src/services/expo/socket';
 import { expoSqlite } from '../../src/services/expo/sqlite';
 import type { Services } from '../../src/services/types';
 import { createBrowserFiles } from './browserFiles';
@@ -15,6 +16,7 @@ export function createBrowserServices(faults: Faults, storeAccount: StoreAccount
   const files = createBrowserFiles(faults);
   return {
     sqlite: addSqliteFaults(expoSqlite, faults),
+    socket: createSocket(WebSocket),
     clock: { now: () => new Date() },
     crypto: expoCrypto,
     settingsStorage: AsyncStorage,

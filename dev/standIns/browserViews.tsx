@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../src/components/ui/BottomSheet';
 import { Button } from '../../src/components/ui/Button';
 import type { DatePickerProps, HtmlViewerProps, NativeViews } from '../../src/services/types';
+import { BrowserCodeScanner } from './BrowserCodeScanner';
 
 function DatePicker({
   title,
@@ -44,4 +45,4 @@ function HtmlViewer({ html, accessibilityLabel }: HtmlViewerProps): ReactElement
   );
 }
 
-export const browserViews: NativeViews = { DatePicker, HtmlViewer };
+export const browserViews: NativeViews = { CodeScanner: BrowserCodeScanner, DatePicker, HtmlViewer };

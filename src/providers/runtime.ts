@@ -4,8 +4,13 @@ import { SECURE_STORAGE_KEYS } from '../constants/storageKeys';
 import type { Database } from '../db/database';
 import { createInstallation, findInstallation, generateNumberSuffix } from '../db/installation';
 import { openDatabase } from '../db/openDatabase';
-import type { Services } from '../services/types';
+import { createSyncEngine } from '../features/sync/engine/createSyncEngine';
+import type { SyncEngine } from '../features/sync/engine/types';
+import type { FilePath, Services } from '../services/types';
 import { loadSettingsStore, type SettingsState } from '../store/settingsStore';
+
+/** The directories that hold records or photos. */
+const DATA_DIRECTORIES: FilePath[] = ['document/photos', 'cache/documents', 'cache/exports'];
 
 /** Everything that lives from one start of the app to its end. */
 export interface Runtime {
@@ -13,12 +18,17 @@ export interface Runtime {
   database: Database;
   queryClient: QueryClient;
   settingsStore: StoreApi<SettingsState>;
+  syncEngine: SyncEngine;
+}
+
+async function removeSecrets({ secureStorage }: Services): Promise<void> {
+  await Promise.all(Object.values(SECURE_STORAGE_KEYS).map((key) => secureStorage.removeItem(key)));
 }
 
 /** Gives a new database its identity, and discards the secrets of any previous installation. */
 export async function prepareInstallation(database: Database, services: Services): Promise<void> {
   if (await findInstallation(database.reader)) return;
-  await Promise.all(Object.values(SECURE_STORAGE_KEYS).map((key) => services.secureStorage.removeItem(key)));
+  await removeSecrets(services);
   await database.write((context) =>
     createInstallation(context, generateNumberSuffix(services.crypto.getRandomBytes)),
   );
@@ -37,10 +47,20 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const settingsStore = await loadSettingsStore(services);
   const database = await openDatabase(services);
   await prepareInstallation(database, services);
-  return { services, database, settingsStore, queryClient: createQueryClient(database) };
+  const syncEngine = await createSyncEngine({ database, services });
+  syncEngine.start();
+  return { services, database, settingsStore, syncEngine, queryClient: createQueryClient(database) };
 }
 
-export async function stopRuntime({ database, queryClient }: Runtime): Promise<void> {
+export async function stopRuntime({ database, queryClient, syncEngine }: Runtime): Promise<void> {
   queryClient.clear();
+  await syncEngine.stop();
   await database.close();
+}
+
+/** Requires a stopped runtime. The database goes last, so that a failed attempt can be repeated. */
+export async function eraseStorage(services: Services): Promise<void> {
+  for (const directory of DATA_DIRECTORIES) await services.files.remove(directory);
+  await removeSecrets(services);
+  await services.sqlite.remove();
 }

@@ -15,6 +15,25 @@ export interface SqliteConnection {
 
 export interface Sqlite {
   open: () => Promise<SqliteConnection>;
+  /** Deletes the database, which must be closed. */
+  remove: () => Promise<void>;
+}
+
+export interface SocketHandlers {
+  onOpen: () => void;
+  onMessage: () => void;
+  /** Also called when the connection fails. */
+  onClose: () => void;
+}
+
+export interface SocketConnection {
+  send: (text: string) => void;
+  /** No handler is called afterwards. */
+  close: () => void;
+}
+
+export interface Socket {
+  connect: (url: string, handlers: SocketHandlers) => SocketConnection;
 }
 
 export interface Clock {
@@ -138,13 +157,20 @@ export interface HtmlViewerProps {
   accessibilityLabel: string;
 }
 
+/** Shows the camera and reports each QR code. It requests the camera permission itself. */
+export interface CodeScannerProps {
+  onScan: (text: string) => void;
+}
+
 export interface NativeViews {
+  CodeScanner: ComponentType<CodeScannerProps>;
   DatePicker: ComponentType<DatePickerProps>;
   HtmlViewer: ComponentType<HtmlViewerProps>;
 }
 
 export interface Services {
   sqlite: Sqlite;
+  socket: Socket;
   clock: Clock;
   crypto: Crypto;
   settingsStorage: KeyValueStorage;

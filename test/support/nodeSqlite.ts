@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import BetterSqlite3 from 'better-sqlite3';
 import type { Sqlite, SqliteValue } from '../../src/services/types';
 
@@ -20,6 +21,9 @@ export function createNodeSqlite(filePath: string): Sqlite {
           database.close();
         },
       };
+    },
+    async remove() {
+      for (const suffix of ['', '-wal', '-shm']) await rm(filePath + suffix, { force: true });
     },
   };
 }

@@ -10,6 +10,7 @@ import { prepareInstallation } from '../../src/providers/runtime';
 import type { FilePath, KeyValueStorage, PrintJob, Services } from '../../src/services/types';
 import { nodeCrypto } from './nodeCrypto';
 import { createNodeFiles } from './nodeFiles';
+import { nodeSocket } from './nodeSocket';
 import { createNodeSqlite } from './nodeSqlite';
 
 /** 14:30 on Sunday 10 January 2027 in Japan. */
@@ -53,6 +54,7 @@ export async function createTestDevice({
 
   const services: Services = {
     sqlite: addSqliteFaults(createNodeSqlite(databasePath), faults),
+    socket: nodeSocket,
     clock: { now: () => new Date(state.now) },
     crypto: nodeCrypto,
     settingsStorage: createMemoryStorage(),
@@ -98,6 +100,7 @@ export async function createTestDevice({
     },
     // Tests read these views' props and fire their events by test id.
     views: {
+      CodeScanner: (props) => createElement('CodeScanner', { ...props, testID: 'code-scanner' }),
       DatePicker: (props) => createElement('DatePicker', { ...props, testID: 'date-picker' }),
       HtmlViewer: (props) => createElement('HtmlViewer', { ...props, testID: 'html-viewer' }),
     },

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { storeBilling } from './billing';
+import { CodeScanner } from './CodeScanner';
 import { expoCrypto } from './crypto';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
@@ -15,6 +16,7 @@ import { expoScreenLock } from './screenLock';
 import { expoSecureStorage } from './secureStorage';
 import { expoSharing } from './sharing';
 import { svgSignatureRenderer } from './signatureRenderer';
+import { createSocket } from './socket';
 import { expoSqlite } from './sqlite';
 import { expoSystem } from './system';
 
@@ -23,6 +25,7 @@ export function createExpoServices(): Services {
   void preventAutoHideAsync();
   return {
     sqlite: expoSqlite,
+    socket: createSocket(WebSocket),
     clock: { now: () => new Date() },
     crypto: expoCrypto,
     settingsStorage: AsyncStorage,
@@ -36,6 +39,6 @@ export function createExpoServices(): Services {
     haptics: expoHaptics,
     billing: storeBilling,
     system: expoSystem,
-    views: { DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker, HtmlViewer },
+    views: { CodeScanner, DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker, HtmlViewer },
   };
 }

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Sqlite, SqliteValue } from '../types';
 
 const DATABASE_NAME = 'mekiki.db';
@@ -27,4 +27,5 @@ export const expoSqlite: Sqlite = {
       close: () => database.closeAsync(),
     };
   },
+  remove: () => deleteDatabaseAsync(DATABASE_NAME),
 };
