@@ -49,6 +49,7 @@ export const devices = defineMessages({
       message:
         'Mekiki needs this permission to reach the shop computer. Allow it in the phone’s settings, then try again.',
     },
+    pairAgainHint: 'For a new or restored shop computer',
   },
   ja: {
     title: '端末',
@@ -97,6 +98,7 @@ export const devices = defineMessages({
       title: 'ローカルネットワークは許可されていますか？',
       message: '店舗のパソコンとの通信に必要です。端末の設定で許可してから、もう一度お試しください。',
     },
+    pairAgainHint: 'パソコンの入れ替えや復元をしたとき',
   },
   'zh-Hans': {
     title: '设备',
@@ -144,6 +146,7 @@ export const devices = defineMessages({
       title: '是否已开启本地网络权限？',
       message: 'Mekiki需要此权限才能连接店内电脑。请在手机设置中允许后重试。',
     },
+    pairAgainHint: '更换或恢复店内电脑后使用',
   },
   vi: {
     title: 'Thiết bị',
@@ -193,5 +196,6 @@ export const devices = defineMessages({
       message:
         'Mekiki cần quyền này để kết nối máy tính của cửa hàng. Hãy cho phép trong cài đặt điện thoại rồi thử lại.',
     },
+    pairAgainHint: 'Khi thay hoặc khôi phục máy tính cửa hàng',
   },
 });

@@ -9,16 +9,24 @@ import { ChoiceCard } from '../../../components/ui/ChoiceCard';
 import { LanguageChips } from '../../../components/ui/LanguageChips';
 import { LogoMark } from '../../../components/ui/LogoMark';
 import { Text } from '../../../components/ui/Text';
+import type { DeviceRole } from '../../../constants/enums';
 import { useAction } from '../../../hooks/useAction';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { ScreenProps } from '../../../navigation/types';
 import { useSettings } from '../../../providers/RuntimeContext';
+import { useResumeJoin } from '../../devices/hooks/useResumeJoin';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const updateSettings = useAction(useSettings((settings) => settings.updateSettings));
-  const [role, setRole] = useState('parent');
+  const [role, setRole] = useState<DeviceRole>('parent');
+  useResumeJoin();
+
+  function openNextStep(): void {
+    if (role === 'parent') navigation.navigate('ShopSetup');
+    else navigation.navigate('Join', { role });
+  }
 
   return (
     <Page
@@ -31,7 +39,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           />
         </HeaderPanel>
       }
-      footer={<Button label={t('common.continue')} onPress={() => navigation.navigate('ShopSetup')} />}
+      footer={<Button label={t('common.continue')} onPress={openNextStep} />}
     >
       <SectionTitle title={t('onboarding.roleQuestion')} />
       <ChoiceCard
@@ -40,6 +48,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         description={t('onboarding.parentHint')}
         isSelected={role === 'parent'}
         onSelect={() => setRole('parent')}
+      />
+      <ChoiceCard
+        icon="phone-portrait-outline"
+        title={t('terms.deviceRole.child')}
+        description={t('onboarding.childHint')}
+        isSelected={role === 'child'}
+        onSelect={() => setRole('child')}
+      />
+      <Button
+        label={t('join.title.parent')}
+        icon="cloud-download-outline"
+        variant="link"
+        isCompact
+        onPress={() => navigation.navigate('Join', { role: 'parent' })}
       />
       <Banner tone="info" icon="shield-checkmark-outline" message={t('onboarding.privacy')} />
     </Page>

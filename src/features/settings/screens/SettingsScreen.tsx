@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { spacing } from '../../../config/theme';
 import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
+import { DevicesGroup } from '../components/DevicesGroup';
 import { InformationGroup } from '../components/InformationGroup';
 import { LanguageGroup } from '../components/LanguageGroup';
 import { PlanGroup } from '../components/PlanGroup';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
             <ShopGroup shop={shop.data} />
             <LanguageGroup documentLanguage={shop.data.docLang} />
             <SecurityGroup />
+            <DevicesGroup />
             <PlanGroup isPro={shop.data.pro} />
             <InformationGroup />
           </>

@@ -1,0 +1,22 @@
+import { and, eq } from 'drizzle-orm';
+import type { Executor } from '../../../db/database';
+import { getInstallation } from '../../../db/installation';
+import { devices } from '../../../db/schema';
+
+export type ChildDevice = typeof devices.$inferSelect;
+
+export interface ChildRegistry {
+  childDevices: ChildDevice[];
+  /** Server time minus device time. Each instant in `childDevices` is in server time. */
+  clockOffsetMs: number;
+}
+
+export async function getChildRegistry(db: Executor): Promise<ChildRegistry> {
+  const childDevices = await db
+    .select()
+    .from(devices)
+    .where(and(eq(devices.role, 'child'), eq(devices.active, true)))
+    .orderBy(devices.pairedAt);
+  const { clockOffsetMs } = await getInstallation(db);
+  return { childDevices, clockOffsetMs };
+}
