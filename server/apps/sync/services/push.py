@@ -33,7 +33,7 @@ def push_changes(*, device: Device, changes: list[ChangeData]) -> None:
         recreate_customers(batch=batch)
         if any(batch.writes.values()):
             save_batch(batch=batch, counter=counter, device_id=device.id)
-            transaction.on_commit(lambda: notify_devices(device.id), robust=True)
+            transaction.on_commit(lambda: notify_devices(device.id))
 
 
 def save_batch(*, batch: Batch, counter: SequenceCounter, device_id: UUID) -> None:
