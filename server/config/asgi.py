@@ -1,16 +1,21 @@
 import os
+from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
-from django.urls import path
+from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 
 http_application = get_asgi_application()
 
 # The consumer imports models, which need the app registry that `get_asgi_application` loads.
-from apps.devices.consumers import UpdatesConsumer  # noqa: E402
+from apps.devices.consumers import NotFoundConsumer, UpdatesConsumer  # noqa: E402
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter([path("updates", UpdatesConsumer.as_asgi())])}
-)
+# The type stubs of Django do not accept ASGI applications as views.
+websocket_routes: list[Any] = [
+    path("updates", cast(Any, UpdatesConsumer.as_asgi())),
+    re_path("", cast(Any, NotFoundConsumer.as_asgi())),
+]
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_routes)})

@@ -16,9 +16,10 @@ def find_active_token(key: str) -> Token | None:
 
 
 def get_request_device(request: Request) -> Device:
-    if not isinstance(request.user, User):
+    device = getattr(request.user, "device", None)
+    if not isinstance(device, Device):
         raise NotAuthenticated
-    return request.user.device
+    return device
 
 
 class BearerAuthentication(TokenAuthentication):

@@ -14,6 +14,7 @@ MAX_CONNECTION_SECONDS = 12 * 60 * 60
 CLOSE_NORMAL = 1000
 CLOSE_MALFORMED_MESSAGE = 4400
 CLOSE_NOT_REGISTERED = 4401
+CLOSE_NOT_FOUND = 4404
 CLOSE_AUTHENTICATION_TIMEOUT = 4408
 
 
@@ -26,10 +27,17 @@ def parse_token(message: str | None) -> str | None:
     return token if isinstance(token, str) else None
 
 
-class UpdatesConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
+class NotFoundConsumer(AsyncWebsocketConsumer):
+    async def connect(self) -> None:
+        # A refused handshake is HTTP 403, which the app reads as a removed device.
+        await self.accept()
+        await self.close(CLOSE_NOT_FOUND)
+
+
+class UpdatesConsumer(AsyncWebsocketConsumer):
     """Authenticates by the first message, then announces other devices' commits. Carries no records."""
 
-    groups = (DEVICE_GROUP,)
+    groups = [DEVICE_GROUP]
     device_id: str | None = None
     is_closed = False
     close_task: asyncio.Task[None] | None = None

@@ -1,6 +1,6 @@
 import uuid
 
-from django.conf import settings
+from django.contrib.auth.models import User
 from django.db import models
 from django.utils import timezone
 
@@ -19,7 +19,7 @@ class Device(models.Model):
     """One pairing of a phone. A removed device keeps its row, because records refer to its id."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
-    user = models.OneToOneField(settings.AUTH_USER_MODEL, on_delete=models.PROTECT, related_name="device")
+    user = models.OneToOneField(User, on_delete=models.PROTECT, related_name="device")
     installation_id = models.CharField(max_length=MAX_INSTALLATION_ID_LENGTH, blank=True)
     name = models.CharField(max_length=MAX_DEVICE_NAME_LENGTH)
     role = models.CharField(max_length=6, choices=Role)

@@ -5,7 +5,8 @@ import logging
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 
 DEVICE_GROUP = "devices"
 SEND_TIMEOUT_SECONDS = 1
@@ -15,9 +16,10 @@ logger = logging.getLogger(__name__)
 
 async def broadcast_event(event_type: str, device_id: UUID) -> None:
     try:
+        channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             event = {"type": event_type, "device_id": str(device_id)}
-            await get_channel_layer().group_send(DEVICE_GROUP, event)
+            await channel_layer.group_send(DEVICE_GROUP, event)
     except Exception as error:
         logger.warning("Broadcast of event %s failed: %r", event_type, error)
 

@@ -5,7 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.core.fields import InstantField
-from apps.devices.models import MAX_DEVICE_NAME_LENGTH, MAX_INSTALLATION_ID_LENGTH, Device, Role
+from apps.devices.models import MAX_DEVICE_NAME_LENGTH, MAX_INSTALLATION_ID_LENGTH, Role
 
 
 class PairRequestSerializer(serializers.Serializer[Any]):
@@ -31,7 +31,7 @@ class PairingCodeSerializer(serializers.Serializer[Any]):
     serverTime = InstantField()
 
 
-class DeviceSerializer(serializers.Serializer[Device]):
+class DeviceSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)

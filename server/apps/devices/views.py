@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
+from rest_framework.authtoken.models import Token
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -34,7 +35,7 @@ class PairView(APIView):
         device = pair_device(**serializer.validated_data)
         pairing = {
             "deviceId": device.id,
-            "token": device.user.auth_token.key,
+            "token": Token.objects.get(user=device.user).key,
             "role": device.role,
             "shopId": get_shop_id(),
         }

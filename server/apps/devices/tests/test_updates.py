@@ -35,8 +35,8 @@ async def receive_event(socket):
 
 
 @asynccontextmanager
-async def open_socket(first_message=None):
-    socket = ApplicationCommunicator(application, {"type": "websocket", "path": "/updates"})
+async def open_socket(first_message=None, path="/updates"):
+    socket = ApplicationCommunicator(application, {"type": "websocket", "path": path})
     await socket.send_input({"type": "websocket.connect"})
     assert (await socket.receive_output(RECEIVE_TIMEOUT_SECONDS))["type"] == "websocket.accept"
     if first_message is not None:
@@ -101,5 +101,13 @@ def test_socket_without_a_token_closes_after_the_timeout(monkeypatch):
     async def run_scenario():
         async with open_socket() as socket:
             assert await receive_event(socket) == 4408
+
+    async_to_sync(run_scenario)()
+
+
+def test_socket_on_an_unknown_path_closes_as_not_found():
+    async def run_scenario():
+        async with open_socket(path="/missing") as socket:
+            assert await receive_event(socket) == 4404
 
     async_to_sync(run_scenario)()
