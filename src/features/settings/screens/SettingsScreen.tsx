@@ -5,6 +5,7 @@ import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { spacing } from '../../../config/theme';
 import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { DevicesGroup } from '../components/DevicesGroup';
+import { FeedGroup } from '../components/FeedGroup';
 import { InformationGroup } from '../components/InformationGroup';
 import { LanguageGroup } from '../components/LanguageGroup';
 import { PlanGroup } from '../components/PlanGroup';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
             <SecurityGroup />
             <DevicesGroup />
             <PlanGroup isPro={shop.data.pro} />
+            <FeedGroup />
             <InformationGroup />
           </>
         ) : (
