@@ -78,7 +78,12 @@ REST_FRAMEWORK = {
     "EXCEPTION_HANDLER": "apps.core.errors.handle_exception",
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
-SPECTACULAR_SETTINGS = {"TITLE": "Mekiki shop server", "VERSION": "1.0.0", "OAS_VERSION": "3.1.0"}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Mekiki shop server",
+    "VERSION": "1.0.0",
+    "OAS_VERSION": "3.1.0",
+    "ENUM_NAME_OVERRIDES": {"LanguageEnum": ["ja", "en", "zh-Hans", "vi"]},
+}
 
 LOGGING = {
     "version": 1,
