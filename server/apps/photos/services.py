@@ -3,7 +3,6 @@ from collections.abc import Iterable
 from datetime import timedelta
 
 from django.conf import settings
-from django.core.files import File
 from django.core.files.base import ContentFile
 from django.utils import timezone
 
@@ -22,21 +21,20 @@ def store_photo(*, photo_hash: str, content: bytes) -> None:
     get_thumbnail_storage().save(get_file_name(photo_hash), ContentFile(thumbnail))
 
 
-def open_photo(*, photo_hash: str) -> "File[bytes]":
+def read_photo(*, photo_hash: str) -> bytes:
     try:
-        return get_photo_storage().open(get_file_name(photo_hash))
+        return get_photo_storage().read_bytes(get_file_name(photo_hash))
     except FileNotFoundError as error:
         raise ApiError("not_found", f"No photo has the hash {photo_hash}.", 404) from error
 
 
-def open_thumbnail(*, photo_hash: str) -> "File[bytes]":
+def read_thumbnail(*, photo_hash: str) -> bytes:
     """Renders the thumbnail if it is missing, as it is after a restore."""
     storage = get_thumbnail_storage()
     file_name = get_file_name(photo_hash)
     if not storage.exists(file_name):
-        with open_photo(photo_hash=photo_hash) as photo:
-            storage.save(file_name, ContentFile(render_thumbnail(photo.read())))
-    return storage.open(file_name)
+        storage.save(file_name, ContentFile(render_thumbnail(read_photo(photo_hash=photo_hash))))
+    return storage.read_bytes(file_name)
 
 
 def delete_unreferenced_photos(*, referenced_hashes: Iterable[str]) -> int:

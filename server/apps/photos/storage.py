@@ -21,6 +21,9 @@ class ContentAddressedStorage(FileSystemStorage):
             file.writelines(content.chunks())
         return name
 
+    def read_bytes(self, name: str) -> bytes:
+        return Path(self.path(name)).read_bytes()
+
     def list_hashes(self) -> set[str]:
         return {path.stem for path in Path(self.location).glob("*/*.jpg")}
 

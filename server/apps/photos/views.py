@@ -1,4 +1,4 @@
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.core.errors import ApiError, error_responses
-from apps.photos.services import open_photo, open_thumbnail, store_photo
+from apps.photos.services import read_photo, read_thumbnail, store_photo
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 JPEG_MEDIA_TYPE = "image/jpeg"
@@ -34,13 +34,15 @@ class PhotoView(APIView):
         parameters=[PhotoQuerySerializer],
         responses={(200, JPEG_MEDIA_TYPE): OpenApiTypes.BINARY, **error_responses(400, 401, 404)},
     )
-    def get(self, request: Request, sha256: str) -> FileResponse:
+    def get(self, request: Request, sha256: str) -> HttpResponse:
         """Returns the photo with this content hash, or its thumbnail."""
         query = PhotoQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
-        open_file = open_thumbnail if query.validated_data.get("size") else open_photo
-        return FileResponse(
-            open_file(photo_hash=sha256), content_type=JPEG_MEDIA_TYPE, headers={"Cache-Control": "no-store"}
+        read_content = read_thumbnail if query.validated_data.get("size") else read_photo
+        return HttpResponse(
+            read_content(photo_hash=sha256),
+            content_type=JPEG_MEDIA_TYPE,
+            headers={"Cache-Control": "no-store"},
         )
 
     @extend_schema(

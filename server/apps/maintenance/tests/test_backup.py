@@ -18,7 +18,8 @@ from apps.devices.models import Device
 from apps.feed.models import generate_image_path
 from apps.maintenance.backup import DUMP_MEMBER_NAME, create_backup, get_backup_directory
 from apps.maintenance.errors import BackupError
-from apps.photos.services import open_thumbnail, store_photo
+from apps.photos.images import render_thumbnail
+from apps.photos.services import read_thumbnail, store_photo
 from apps.photos.storage import get_file_name
 from apps.photos.tests.builders import build_image, compute_hash
 from config.environment import SERVER_DIRECTORY
@@ -117,8 +118,7 @@ def test_thumbnail_is_rendered_after_a_restore(backup_path, settings):
     for directory_name in ("photos", "thumbnails"):
         shutil.rmtree(settings.DATA_DIRECTORY / directory_name)
     run_command("restore_backup", backup_path, "--replace")
-    with open_thumbnail(photo_hash=PHOTO_HASH) as thumbnail:
-        assert thumbnail.size > 0
+    assert read_thumbnail(photo_hash=PHOTO_HASH) == render_thumbnail(PHOTO)
 
 
 def test_article_images_are_restored(settings):
