@@ -1,6 +1,6 @@
 """Converts between the changes of the protocol and the rows of each entity's model."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
@@ -64,7 +64,7 @@ class Entity:
         """Returns the records that match `condition`, by sequence number."""
         return {row["sequence"]: self.build_change(row) for row in self.filter_rows(condition).values()}
 
-    def build_change(self, row: dict[str, Any]) -> ChangeData:
+    def build_change(self, row: Mapping[str, Any]) -> ChangeData:
         fields: dict[str, Any] = {}
         for name, key, is_verification, formatter in self.columns:
             value = row[name]
