@@ -41,7 +41,6 @@ export const join = defineMessages({
       count: '{{doneCount}} of {{totalCount}} records',
       paused: 'Sync is paused',
       pausedHint: 'What has arrived so far is saved on this phone.',
-      waitingForShop: 'The parent hasn’t sent the shop’s records yet. Open Mekiki on the parent phone.',
     },
     pairAgain: 'Enter a new code',
     startOver: {
@@ -89,7 +88,6 @@ export const join = defineMessages({
       count: '{{doneCount}} / {{totalCount}}件',
       paused: '同期が中断しています',
       pausedHint: '受信済みの記録はこの端末に保存されています。',
-      waitingForShop: '親機から店舗の記録がまだ届いていません。親機でMekikiを開いてください。',
     },
     pairAgain: '新しいコードを入力',
     startOver: {
@@ -136,7 +134,6 @@ export const join = defineMessages({
       count: '{{doneCount}} / {{totalCount}} 条记录',
       paused: '同步已暂停',
       pausedHint: '已接收的记录已保存在本机。',
-      waitingForShop: '主设备尚未发送店铺记录，请在主设备上打开Mekiki。',
     },
     pairAgain: '输入新的配对码',
     startOver: {
@@ -184,7 +181,6 @@ export const join = defineMessages({
       count: '{{doneCount}}/{{totalCount}} bản ghi',
       paused: 'Đồng bộ đang tạm dừng',
       pausedHint: 'Dữ liệu đã nhận được lưu trên điện thoại này.',
-      waitingForShop: 'Máy chính chưa gửi dữ liệu cửa hàng. Hãy mở Mekiki trên máy chính.',
     },
     pairAgain: 'Nhập mã mới',
     startOver: {

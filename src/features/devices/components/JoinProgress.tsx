@@ -49,7 +49,7 @@ export function JoinProgress({ title, onPairAgain }: JoinProgressProps): ReactEl
         <EmptyState
           icon="cloud-download-outline"
           title={t('join.progress.title')}
-          message={t(status === 'synced' ? 'join.progress.waitingForShop' : 'join.progress.hint')}
+          message={t('join.progress.hint')}
         >
           <RecordProgress />
         </EmptyState>
