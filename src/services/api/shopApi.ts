@@ -3,6 +3,7 @@ import type { FeedKind } from '../../constants/enums';
 import type { Language } from '../../constants/languages';
 import { ApiError } from './ApiError';
 import type {
+  EntitlementCount,
   ErrorBody,
   FeedItem,
   Health,
@@ -75,7 +76,7 @@ export function createShopApi({ address, token, signal }: ShopApiOptions): ShopA
     getHealth: async () => (await client.get<Health>('/health')).data,
     pair: async (request) => (await client.post<PairResponse>('/pair', request)).data,
     sync: async (request) => (await client.post<SyncResponse>('/sync', request, { headers })).data,
-    getEntitlementCount: async () => (await getJson<{ count: number }>('/entitlement-count')).count,
+    getEntitlementCount: async () => (await getJson<EntitlementCount>('/entitlement-count')).count,
     createPairingCode: async () => (await client.post<PairingCode>('/pairing-codes', {}, { headers })).data,
     listDevices: () => getJson('/devices'),
     async removeDevice(deviceId) {

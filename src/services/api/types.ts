@@ -1,73 +1,27 @@
-import type { DeviceRole, FeedKind } from '../../constants/enums';
-import type { SyncedEntity } from '../../db/schema';
+import type { components } from './schema.generated';
 
+type Schemas = components['schemas'];
+
+export type Health = Schemas['Health'];
+export type PairRequest = Schemas['PairRequest'];
+export type PairResponse = Schemas['PairResponse'];
+export type PairingCode = Schemas['PairingCode'];
+export type RegisteredDevice = Schemas['Device'];
+export type FeedItem = Schemas['FeedItem'];
+export type EntitlementCount = Schemas['EntitlementCount'];
+
+/** The schema's union of changes, widened because sync handles the fields of every entity alike. */
 export interface Change {
-  entity: SyncedEntity;
+  entity: Schemas['Change']['entity'];
   id: string;
   fields: Record<string, unknown>;
   updatedAt?: Record<string, string>;
 }
-export interface Refusal {
-  entity: SyncedEntity;
-  id: string;
-  code: string;
-  message: string;
+
+export type Refusal = Omit<Schemas['Refusal'], 'entity' | 'record'> & {
+  entity: Change['entity'];
   record: Change | null;
-}
-export interface ErrorBody {
-  code: string;
-  message: string;
-  serverTime: string;
-  refusals?: Refusal[];
-}
-export interface Health {
-  service: string;
-  protocolVersion: number;
-  shopId: string | null;
-  serverTime: string;
-}
-export interface PairRequest {
-  code: string;
-  deviceName: string;
-  shopId?: string;
-  installationId?: string;
-  role?: DeviceRole;
-}
-export interface PairResponse {
-  deviceId: string;
-  token: string;
-  role: DeviceRole;
-  shopId: string;
-}
-export interface SyncRequest {
-  since: string | null;
-  changes: Change[];
-}
-export interface SyncResponse {
-  changes: Change[];
-  serverTime: string;
-  cursor: string;
-  hasMore: boolean;
-  remainingCount: number;
-}
-export interface PairingCode {
-  code: string;
-  expiresAt: string;
-  serverTime: string;
-}
-export interface RegisteredDevice {
-  id: string;
-  name: string;
-  role: DeviceRole;
-  pairedAt: string;
-  lastSyncAt: string | null;
-  active: boolean;
-}
-export interface FeedItem {
-  id: string;
-  kind: FeedKind;
-  title: string;
-  body: string;
-  imageUrl: string | null;
-  publishedAt: string;
-}
+};
+export type ErrorBody = Omit<Schemas['Error'], 'refusals'> & { refusals?: Refusal[] };
+export type SyncRequest = Omit<Schemas['SyncRequest'], 'changes'> & { changes: Change[] };
+export type SyncResponse = Omit<Schemas['SyncResponse'], 'changes'> & { changes: Change[] };
