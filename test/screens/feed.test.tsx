@@ -72,7 +72,7 @@ describe('without a server', () => {
     await press('日本語', 'radio');
     await press('関連情報');
     await screen.findByText('買取前に確認する4つの事項');
-    expect(countDots()).toBe(5);
+    expect(screen.getAllByLabelText('未読').length).toBe(5);
   });
 });
 

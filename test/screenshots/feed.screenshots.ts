@@ -1,11 +1,13 @@
 import { captureScreens } from './captureScreens';
 
 captureScreens('feed', async ({ page, open, press, getControl, capture, t }) => {
-  const openFirstUnread = () =>
-    page
+  async function openFirstUnread() {
+    await page
       .getByRole('img', { name: t('feed.unread') })
       .first()
       .click();
+    await page.frameLocator('iframe').locator('h1').waitFor();
+  }
 
   await open('freeLimit');
   await press(t('common.tabs.settings'), 'tab');

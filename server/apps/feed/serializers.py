@@ -18,5 +18,5 @@ class FeedItemSerializer(serializers.Serializer[list[LocalizedItem]]):
     kind = serializers.ChoiceField(choices=FeedKind.values)
     title = serializers.CharField()
     body = serializers.CharField()
-    imageUrl = serializers.CharField(source="image_url", allow_null=True)
-    publishedAt = InstantField(source="published_at")
+    imageUrl = serializers.CharField(source="image_url", allow_null=True)  # noqa: N815
+    publishedAt = InstantField(source="published_at")  # noqa: N815

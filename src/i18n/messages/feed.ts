@@ -19,7 +19,7 @@ export const feed = defineMessages({
     },
   },
   ja: {
-    groupTitle: 'お知らせ・情報',
+    groupTitle: 'お知らせ・ガイド',
     title: {
       update: '更新のお知らせ',
       related: '関連情報',

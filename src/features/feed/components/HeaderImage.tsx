@@ -16,15 +16,20 @@ export function HeaderImage({ imageUrl, aspectRatio }: HeaderImageProps): ReactE
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       {source === null ? (
-        <Icon name="newspaper-outline" size={40} color="primary" />
+        <Icon name="newspaper-outline" size={40} color="link" />
       ) : (
-        <Image testID="header-image" source={source} resizeMode="cover" style={styles.image} />
+        <Image source={source} resizeMode="cover" style={styles.image} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', alignItems: 'center', justifyContent: 'center', backgroundColor: colors.panel },
+  frame: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
   image: { position: 'absolute', width: '100%', height: '100%' },
 });
