@@ -14,12 +14,16 @@ export async function insertRows<Table extends SQLiteTable>(
   conflictClause: SQL = sql`ON CONFLICT DO NOTHING`,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table as SQLiteTable));
+  // Objects rather than entries: transpiled array destructuring would allocate an iterator for every value.
+  const columns = Object.entries(getTableColumns(table as SQLiteTable)).map(([key, column]) => ({
+    key,
+    column,
+  }));
   const valueRows = rows.map((row: Record<string, unknown>) =>
-    columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+    columns.map(({ key, column }) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
   );
   const selection = sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '));
-  const columnNames = sql.raw(columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', '));
+  const columnNames = sql.raw(columns.map(({ key }) => `"${toSnakeCase(key)}"`).join(', '));
   // `WHERE true` keeps SQLite from parsing ON CONFLICT as a join constraint.
   await db.run(
     sql`INSERT INTO ${table} (${columnNames}) SELECT ${selection} FROM json_each(${JSON.stringify(valueRows)}) WHERE true ${conflictClause}`,
