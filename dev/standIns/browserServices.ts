@@ -16,7 +16,7 @@ export function createBrowserServices(faults: Faults, storeAccount: StoreAccount
   const files = createBrowserFiles(faults);
   return {
     sqlite: addSqliteFaults(expoSqlite, faults),
-    socket: createSocket(WebSocket),
+    socket: createSocket(),
     clock: { now: () => new Date() },
     crypto: expoCrypto,
     settingsStorage: AsyncStorage,

@@ -9,8 +9,8 @@ import type { SyncEngine } from '../features/sync/engine/types';
 import type { FilePath, Services } from '../services/types';
 import { loadSettingsStore, type SettingsState } from '../store/settingsStore';
 
-/** The directories that hold records or photos. */
-const DATA_DIRECTORIES: FilePath[] = ['document/photos', 'cache/documents', 'cache/exports'];
+/** The directories that hold records or images. */
+const DATA_DIRECTORIES: FilePath[] = ['document/photos', 'cache/documents', 'cache/exports', 'cache/feed'];
 
 /** Everything that lives from one start of the app to its end. */
 export interface Runtime {

@@ -25,7 +25,7 @@ export function createExpoServices(): Services {
   void preventAutoHideAsync();
   return {
     sqlite: expoSqlite,
-    socket: createSocket(WebSocket),
+    socket: createSocket(),
     clock: { now: () => new Date() },
     crypto: expoCrypto,
     settingsStorage: AsyncStorage,

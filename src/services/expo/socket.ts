@@ -1,10 +1,10 @@
 import type { Socket } from '../types';
 
-/** `WebSocketClass` is the global `WebSocket`, which Node 20 lacks. */
-export function createSocket(WebSocketClass: typeof WebSocket): Socket {
+/** `WebSocketClass` replaces the global `WebSocket` in a runtime that lacks it. */
+export function createSocket(WebSocketClass?: typeof WebSocket): Socket {
   return {
     connect(url, { onOpen, onMessage, onClose }) {
-      const webSocket = new WebSocketClass(url);
+      const webSocket = new (WebSocketClass ?? WebSocket)(url);
       webSocket.onopen = onOpen;
       webSocket.onmessage = onMessage;
       webSocket.onclose = onClose;
