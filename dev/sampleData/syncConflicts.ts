@@ -39,16 +39,14 @@ export async function seedDevice(
   { db, now, generateId }: WriteContext,
   fields: Partial<typeof devices.$inferInsert>,
 ): Promise<void> {
-  await db
-    .insert(devices)
-    .values({
-      id: generateId(),
-      name: 'Counter 2',
-      role: 'child',
-      pairedAt: now.toISOString(),
-      active: true,
-      ...fields,
-    });
+  await db.insert(devices).values({
+    id: generateId(),
+    name: 'Counter 2',
+    role: 'child',
+    pairedAt: now.toISOString(),
+    active: true,
+    ...fields,
+  });
 }
 
 /** A parent with a server connection but no token, so it contacts no server. */

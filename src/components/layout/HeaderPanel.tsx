@@ -55,17 +55,27 @@ interface PanelButtonProps {
   label: string;
   icon: IconName;
   iconColor?: ColorName;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
   onPress: () => unknown;
 }
 
-export function PanelButton({ label, icon, iconColor = 'onPanel', onPress }: PanelButtonProps): ReactElement {
+export function PanelButton({
+  label,
+  icon,
+  iconColor = 'onPanel',
+  isIconOnly,
+  onPress,
+}: PanelButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.buttonTarget}>
       <View style={styles.button}>
         <Icon name={icon} size={15} color={iconColor} />
-        <Text variant="captionStrong" color="onPanel">
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text variant="captionStrong" color="onPanel">
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -89,11 +99,12 @@ const styles = StyleSheet.create({
     borderColor: colors.panelBorder,
     backgroundColor: colors.panelSurface,
   },
-  buttonTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  buttonTarget: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   button: {
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radius.full,

@@ -5,7 +5,7 @@ import { useStatusPresentation } from '../hooks/useStatusPresentation';
 import { useSyncState } from '../hooks/useSyncEngine';
 
 /** Renders nothing without a server, or during a failure, which `SyncBanner` reports. */
-export function SyncPill(): ReactElement | null {
+export function SyncPill({ isIconOnly }: { isIconOnly: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const { status, isFailure, icon, title } = useStatusPresentation();
   const percent = useSyncState(({ progress }) =>
@@ -16,6 +16,7 @@ export function SyncPill(): ReactElement | null {
     <PanelButton
       icon={icon}
       iconColor="primary"
+      isIconOnly={isIconOnly}
       label={percent === null ? title : `${title} ${percent}%`}
       onPress={() => navigation.navigate('SyncStatus')}
     />

@@ -3,7 +3,7 @@ import { TabScreen, type TabScreenProps } from '../../../components/layout/TabSc
 import { SyncBanner } from './SyncBanner';
 import { SyncPill } from './SyncPill';
 
-/** A `TabScreen` that shows the sync status. */
+/** A `TabScreen` that shows the sync status. Beside other `actions`, the pill has room only for its icon. */
 export function SyncTabScreen({ actions, ...props }: Omit<TabScreenProps, 'banner'>): ReactElement {
   return (
     <TabScreen
@@ -11,7 +11,7 @@ export function SyncTabScreen({ actions, ...props }: Omit<TabScreenProps, 'banne
       banner={<SyncBanner />}
       actions={
         <>
-          <SyncPill />
+          <SyncPill isIconOnly={Boolean(actions)} />
           {actions}
         </>
       }
