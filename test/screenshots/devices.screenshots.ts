@@ -48,7 +48,13 @@ captureScreens('devices of a child', async (child) => {
     await capture('devices-join-errors');
     await openDevices(parent);
     await pairParent(parent, server);
-    await pairChild(child, server.address, await readPairingCode(parent));
+    await child.setFaults({ failingSqlPattern: 'into "shops"' });
+    await child.typeText(t('join.address'), server.address);
+    await child.typeText(t('join.code.child'), await readPairingCode(parent));
+    await press(t('join.connect'));
+    await child.getText(t('join.progress.paused')).waitFor();
+    await capture('devices-join-paused');
+    await child.setFaults({ failingSqlPattern: '' });
     await openDevices(child);
     await capture('devices-child');
   } finally {

@@ -71,9 +71,10 @@ function ChildDeviceRow({ device, isRecent }: { device: ChildDevice; isRecent: b
 export function ChildDeviceList({ childDevices, clockOffsetMs }: ChildRegistry): ReactElement {
   const { t } = useTranslation();
   const serverNowMs = useNow() + clockOffsetMs;
+  const activeDevices = childDevices.filter((device) => device.active);
   return (
     <SettingsGroup title={t('devices.children')}>
-      {childDevices.length === 0 && (
+      {activeDevices.length === 0 && (
         <SettingsRow
           icon="phone-portrait-outline"
           tone="neutral"
@@ -81,7 +82,7 @@ export function ChildDeviceList({ childDevices, clockOffsetMs }: ChildRegistry):
           detail={t('devices.noChildrenHint')}
         />
       )}
-      {childDevices.map((device) => (
+      {activeDevices.map((device) => (
         <ChildDeviceRow
           key={device.id}
           device={device}

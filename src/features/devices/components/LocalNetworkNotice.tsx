@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/layout/Stack';
 import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../providers/RuntimeContext';
 
@@ -9,12 +11,20 @@ export function LocalNetworkNotice(): ReactElement {
   const { t } = useTranslation();
   const openSettings = useAction(useServices().system.openSettings);
   return (
-    <Banner
-      tone="info"
-      icon="wifi-outline"
-      title={t('devices.localNetwork.title')}
-      message={t('devices.localNetwork.message')}
-      action={{ label: t('common.enableInSettings'), onPress: openSettings.run }}
-    />
+    <Column>
+      <Banner
+        tone="info"
+        icon="wifi-outline"
+        title={t('devices.localNetwork.title')}
+        message={t('devices.localNetwork.message')}
+      />
+      <Button
+        label={t('common.enableInSettings')}
+        icon="settings-outline"
+        variant="secondary"
+        isCompact
+        onPress={openSettings.run}
+      />
+    </Column>
   );
 }

@@ -101,16 +101,15 @@ function PairingCode({ address, childDevices }: PairingCodeCardProps): ReactElem
       <Text testID="pairing-code" variant="largeAmount" color="title" selectable style={styles.code}>
         {formatPairingCode(code)}
       </Text>
-      <Row justify="center" isWrapping>
-        <View>
-          <Badge
-            tone="success"
-            icon="time-outline"
-            label={t('devices.code.expiresIn', { time: formatCountdown(remainingMs) })}
-          />
-        </View>
-        <Button label={t('devices.code.renew')} variant="link" isCompact onPress={renewCode} />
-      </Row>
+
+      <View>
+        <Badge
+          tone="success"
+          icon="time-outline"
+          label={t('devices.code.expiresIn', { time: formatCountdown(remainingMs) })}
+        />
+      </View>
+      <Button label={t('devices.code.renew')} variant="link" isCompact onPress={renewCode} />
     </>
   );
 }

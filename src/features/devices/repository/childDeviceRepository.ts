@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '../../../db/database';
 import { getInstallation } from '../../../db/installation';
 import { devices } from '../../../db/schema';
@@ -6,6 +6,7 @@ import { devices } from '../../../db/schema';
 export type ChildDevice = typeof devices.$inferSelect;
 
 export interface ChildRegistry {
+  /** Includes removed devices. */
   childDevices: ChildDevice[];
   /** Server time minus device time. Each instant in `childDevices` is in server time. */
   clockOffsetMs: number;
@@ -15,7 +16,7 @@ export async function getChildRegistry(db: Executor): Promise<ChildRegistry> {
   const childDevices = await db
     .select()
     .from(devices)
-    .where(and(eq(devices.role, 'child'), eq(devices.active, true)))
+    .where(eq(devices.role, 'child'))
     .orderBy(devices.pairedAt);
   const { clockOffsetMs } = await getInstallation(db);
   return { childDevices, clockOffsetMs };
