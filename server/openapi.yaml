@@ -335,6 +335,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '413':
           content:
             application/json:
@@ -1378,9 +1384,10 @@ components:
         message:
           type: string
         record:
-          oneOf:
-          - {}
-          - type: 'null'
+          type:
+          - object
+          - 'null'
+          additionalProperties: {}
           description: The server's copy, as a Change.
       required:
       - code
@@ -1634,6 +1641,7 @@ components:
       properties:
         voidReason:
           maxLength: 2000
+          minLength: 1
           pattern: ^[^\x00]*$
           title: Voidreason
           type: string

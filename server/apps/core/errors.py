@@ -35,7 +35,7 @@ class RefusalSerializer(serializers.Serializer[Any]):
     id = serializers.CharField()
     code = serializers.CharField()
     message = serializers.CharField()
-    record = serializers.JSONField(allow_null=True, help_text="The server's copy, as a Change.")
+    record = serializers.DictField(allow_null=True, help_text="The server's copy, as a Change.")
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

@@ -48,7 +48,7 @@ class PhotoView(APIView):
     @extend_schema(
         operation_id="uploadPhoto",
         request={JPEG_MEDIA_TYPE: OpenApiTypes.BINARY},
-        responses={204: None, **error_responses(400, 401, 413)},
+        responses={204: None, **error_responses(400, 401, 404, 413)},
     )
     def put(self, request: Request, sha256: str) -> Response:
         """Stores a JPEG under the SHA-256 of its bytes. Idempotent."""

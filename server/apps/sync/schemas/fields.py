@@ -175,7 +175,7 @@ class PurchaseFields(Schema):
 
 
 class VoidFields(Schema):
-    void_reason: LongText
+    void_reason: Annotated[LongText, Field(min_length=1)]
     voided_at: Instant
 
 
