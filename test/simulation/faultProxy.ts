@@ -2,8 +2,10 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
+import { REQUEST_TIMEOUT_MS } from '../../src/services/api/shopApi';
 
-export type NetworkFault = 'none' | 'loseRequest' | 'loseResponse' | 'duplicateRequest';
+export type NetworkFault = 'none' | 'loseRequest' | 'loseResponse' | 'delayResponse' | 'duplicateRequest';
 
 function forwardRequest(serverAddress: string, request: http.IncomingMessage, body: Buffer) {
   return new Promise<http.IncomingMessage>((resolve, reject) => {
@@ -28,6 +30,7 @@ export async function startFaultProxy(serverAddress: string, selectFault: () => 
     const serverResponse = await forwardRequest(serverAddress, request, body);
     const responseBody = await buffer(serverResponse);
     if (fault === 'loseResponse') return void response.destroy();
+    if (fault === 'delayResponse') await setTimeout(REQUEST_TIMEOUT_MS + 1000);
     response.writeHead(serverResponse.statusCode!, serverResponse.headers).end(responseBody);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
