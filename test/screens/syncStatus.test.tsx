@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { seedCustomer } from '../../dev/sampleData/builders';
 import { seedDuplicatePurchases, seedSyncProblem } from '../../dev/sampleData/syncConflicts';
+import { syncProblems } from '../../src/db/schema';
 import { getTranslator } from '../../src/i18n';
 import { launchShop, press, restartApp, typeText } from '../support/app';
 import { launchPairedApp } from '../support/pairedApp';
@@ -99,6 +100,33 @@ test.each([[['Send again']], [['Dismiss', 'Dismiss']]])(
     expect(await screen.findByText('The shop server has refused no changes.')).toBeOnTheScreen();
   },
 );
+
+async function openProblem(code: string) {
+  await launchPairedApp('parent', async (context) => {
+    await seedSyncProblem(context);
+    await context.db.update(syncProblems).set({ code });
+  });
+  await press('Review');
+}
+
+test('an oversized change names its cause and can be sent again', async () => {
+  await openProblem('payload_too_large');
+
+  expect(await screen.findByText('It is too large for the shop server.')).toBeOnTheScreen();
+  expect(screen.getByText('Send again')).toBeOnTheScreen();
+});
+
+test.each([
+  ['purchased_elsewhere', /Another device completed this purchase/],
+  ['deleted_elsewhere', /Another device deleted this appraisal/],
+])('%s names its cause and can only be dismissed', async (code, cause) => {
+  await openProblem(code);
+  await screen.findByText(cause);
+  expect(screen.queryAllByText('Send again').length).toBe(0);
+  await press('Dismiss');
+
+  expect(await screen.findByText('The shop server has refused no changes.')).toBeOnTheScreen();
+});
 
 test('the parent is prompted to void one of two purchases of an appraisal', async () => {
   const { writeRemotely, engine } = await launchPairedApp('parent');

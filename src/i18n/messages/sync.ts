@@ -70,6 +70,11 @@ export const sync = defineMessages({
         parent_only: 'Only the parent device can make this change.',
         purchase_immutable: 'A completed purchase cannot be changed.',
         shop_mismatch: 'It belongs to another shop.',
+        payload_too_large: 'It is too large for the shop server.',
+        purchased_elsewhere:
+          'Another device completed this purchase, so the unfinished one here was cancelled. Do not pay again.',
+        deleted_elsewhere:
+          'Another device deleted this appraisal or its customer, so the unfinished purchase here was cancelled.',
       },
       entity: {
         shop: 'Shop profile',
@@ -161,6 +166,11 @@ export const sync = defineMessages({
         parent_only: 'この変更は親機でのみ行えます。',
         purchase_immutable: '完了した取引は変更できません。',
         shop_mismatch: '別の店舗の記録です。',
+        payload_too_large: 'データが大きすぎて、店舗サーバーに送信できません。',
+        purchased_elsewhere:
+          'ほかの端末で買取が完了したため、この端末の手続きを取り消しました。二重に支払わないでください。',
+        deleted_elsewhere:
+          'ほかの端末でこの査定または顧客が削除されたため、この端末の買取手続きを取り消しました。',
       },
       entity: {
         shop: '店舗情報',
@@ -252,6 +262,9 @@ export const sync = defineMessages({
         parent_only: '只有主设备可以进行此更改。',
         purchase_immutable: '已完成的交易不能更改。',
         shop_mismatch: '它属于另一家店铺。',
+        payload_too_large: '数据过大，店铺服务器无法接收。',
+        purchased_elsewhere: '另一台设备已完成这笔收购，本设备上未完成的收购已取消。请勿重复付款。',
+        deleted_elsewhere: '另一台设备删除了此估价单或其客户，本设备上未完成的收购已取消。',
       },
       entity: {
         shop: '店铺信息',
@@ -344,6 +357,11 @@ export const sync = defineMessages({
         parent_only: 'Chỉ máy chính mới có thể thực hiện thay đổi này.',
         purchase_immutable: 'Không thể thay đổi giao dịch đã hoàn tất.',
         shop_mismatch: 'Dữ liệu này thuộc về cửa hàng khác.',
+        payload_too_large: 'Dữ liệu quá lớn, máy chủ không thể nhận.',
+        purchased_elsewhere:
+          'Thiết bị khác đã hoàn tất giao dịch này nên giao dịch dở dang trên máy này đã bị hủy. Đừng trả tiền lần nữa.',
+        deleted_elsewhere:
+          'Thiết bị khác đã xóa phiếu định giá này hoặc khách hàng của phiếu nên giao dịch dở dang trên máy này đã bị hủy.',
       },
       entity: {
         shop: 'Thông tin cửa hàng',

@@ -12,7 +12,7 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import { useConfirm } from '../../../providers/ConfirmProvider';
 import { formatDateTime } from '../../../utils/formatDate';
 import { dismissSyncProblem, retrySyncProblem, type SyncProblem } from '../repository/syncProblemRepository';
-import { describeRefusal, listReadableFields } from '../rules/describeProblem';
+import { describeRefusal, hasUnsentChange, listReadableFields } from '../rules/describeProblem';
 
 export function SyncProblemCard({ problem }: { problem: SyncProblem }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,9 @@ export function SyncProblemCard({ problem }: { problem: SyncProblem }): ReactEle
   const confirm = useConfirm();
   const retry = useAction(useDatabaseWrite(retrySyncProblem));
   const dismissProblem = useDatabaseWrite(dismissSyncProblem);
+  const isUnsent = hasUnsentChange(problem);
   const dismissal = useAction(async () => {
+    if (!isUnsent) return dismissProblem(problem.id);
     const isConfirmed = await confirm({
       title: t('sync.problems.dismissTitle'),
       message: t('sync.problems.dismissMessage'),
@@ -49,13 +51,15 @@ export function SyncProblemCard({ problem }: { problem: SyncProblem }): ReactEle
       </Column>
       <Row justify="flex-end" isWrapping>
         <Button isCompact variant="dangerLink" label={t('sync.problems.dismiss')} onPress={dismissal.run} />
-        <Button
-          isCompact
-          variant="secondary"
-          icon="refresh"
-          label={t('sync.problems.retry')}
-          onPress={() => retry.run(problem.id)}
-        />
+        {isUnsent && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="refresh"
+            label={t('sync.problems.retry')}
+            onPress={() => retry.run(problem.id)}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -4,12 +4,17 @@ import type { MessageKey } from '../../../i18n/resources';
 import { formatDateTime } from '../../../utils/formatDate';
 import { formatYen } from '../../../utils/formatYen';
 
+/** These report an unfinished purchase that was cancelled, not a change that the server refused. */
+const CANCELLATION_CODES = ['purchased_elsewhere', 'deleted_elsewhere'] as const;
+
 const TRANSLATED_CODES = [
   'invalid_change',
   'future_timestamp',
   'parent_only',
   'purchase_immutable',
   'shop_mismatch',
+  'payload_too_large',
+  ...CANCELLATION_CODES,
 ] as const;
 
 /** The fields that identify a record to staff, in display order. */
@@ -39,6 +44,10 @@ function formatValue(field: string, value: string | number, language: Language):
   if (field === 'unitPrice' || field === 'total') return formatYen(Number(value), language);
   const text = String(value);
   return field.endsWith('At') && !Number.isNaN(Date.parse(text)) ? formatDateTime(text, language) : text;
+}
+
+export function hasUnsentChange({ code }: { code: string }): boolean {
+  return !CANCELLATION_CODES.some((candidate) => candidate === code);
 }
 
 /** A `code` from a newer server falls back to the server's `message`. */
