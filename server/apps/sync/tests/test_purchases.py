@@ -40,6 +40,14 @@ def test_a_second_void_is_a_no_op(parent_client, child_client):
     assert pull_records(child_client, "void") == [build_void(purchase)]
 
 
+def test_an_empty_void_reason_is_refused(parent_client):
+    purchase = build_purchase()
+    sync_changes(parent_client, [purchase])
+    response = post_sync(parent_client, [build_void(purchase, "")])
+    assert (response.status_code, list_refusal_codes(response)) == (400, ["invalid_change"])
+    assert not Void.objects.exists()
+
+
 def test_two_purchases_of_a_deleted_appraisal_are_kept(parent_client, child_client):
     appraisal = build_appraisal(deletedAt=INSTANT)
     sync_changes(parent_client, [appraisal, build_purchase(appraisalId=appraisal["id"])])
