@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { seedCustomer, seedPurchase, seedShop } from '../../dev/sampleData/builders';
 import { getNewestTimestampMs, type FieldTimestamps } from '../../src/db/fieldTimestamps';
 import { getInstallation } from '../../src/db/installation';
@@ -87,6 +88,16 @@ test('a 413 response halves the batch until the oversized change is isolated', a
     { entity: 'appraisal', code: 'payload_too_large' },
   ]);
   expect(await countPendingChanges(device.database.reader)).toBe(0);
+});
+
+test('a 413 response from a reverse proxy also splits the batch', async () => {
+  const device = await createShopDevice();
+  await device.database.write((context) => seedPurchase(context));
+  await runExchange(device, ({ changes }) => {
+    if (changes.length > 2) throw Object.assign(new AxiosError('413'), { response: { status: 413 } });
+  });
+  expect(await countPendingChanges(device.database.reader)).toBe(0);
+  expect(await countSyncProblems(device.database.reader)).toBe(0);
 });
 
 test('a refused change blocks no other', async () => {

@@ -13,6 +13,7 @@ import {
   type PushLimits,
 } from '../repository/outboxRepository';
 import { applyRefusals } from '../repository/refusalRepository';
+import { getHttpStatus } from './syncErrors';
 
 interface ExchangeOptions {
   database: Database;
@@ -51,7 +52,14 @@ async function sendBatch(
     const page = await api.sync({ since, changes: batch.changes });
     return { batch, page, clockOffsetMs: Date.parse(page.serverTime) - clock.now().getTime() };
   } catch (error) {
-    return { batch, error };
+    if (error instanceof ApiError || getHttpStatus(error) !== PAYLOAD_TOO_LARGE) return { batch, error };
+    // A reverse proxy can have a lower body limit than the server, and answers without the error shape.
+    const body = {
+      code: 'payload_too_large',
+      message: 'A reverse proxy answered POST /sync with status 413',
+      serverTime: clock.now().toISOString(),
+    };
+    return { batch, error: new ApiError(PAYLOAD_TOO_LARGE, body) };
   }
 }
 
