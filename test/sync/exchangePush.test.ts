@@ -100,6 +100,37 @@ test('a 413 response from a reverse proxy also splits the batch', async () => {
   expect(await countSyncProblems(device.database.reader)).toBe(0);
 });
 
+describe('after a timeout', () => {
+  const buildTimeoutError = (url: string) =>
+    new AxiosError('timeout', AxiosError.ECONNABORTED, { url } as any);
+
+  async function createDeviceWithLargeOutbox() {
+    const device = await createShopDevice();
+    await device.database.write(async (context) => {
+      for (let index = 0; index < 8; index++)
+        await seedPurchase(context, { signaturePng: 'A'.repeat(100_000) });
+    });
+    return device;
+  }
+
+  test('a large push is sent again in smaller batches', async () => {
+    const device = await createDeviceWithLargeOutbox();
+    await runExchange(device, ({ changes }) => {
+      if (JSON.stringify(changes).length > 300_000) throw buildTimeoutError('/sync');
+    });
+    expect(await countPendingChanges(device.database.reader)).toBe(0);
+  });
+
+  test.each([
+    ['/health', 1],
+    ['/sync', 3],
+  ])('a server that never answers %s fails the exchange within %i requests', async (url, maxRequestCount) => {
+    const handleRequest = jest.fn(() => Promise.reject(buildTimeoutError(url)));
+    await expect(runExchange(await createDeviceWithLargeOutbox(), handleRequest)).rejects.toThrow('timeout');
+    expect(handleRequest.mock.calls.length).toBeLessThanOrEqual(maxRequestCount);
+  });
+});
+
 test('a refused change blocks no other', async () => {
   const device = await createShopDevice();
   await device.database.write(seedCustomer);

@@ -13,7 +13,7 @@ import {
   type PushLimits,
 } from '../repository/outboxRepository';
 import { applyRefusals } from '../repository/refusalRepository';
-import { getHttpStatus } from './syncErrors';
+import { getHttpStatus, isSyncTimeout } from './syncErrors';
 
 interface ExchangeOptions {
   database: Database;
@@ -40,6 +40,8 @@ const DEFAULT_LIMITS: PushLimits = { changeCount: 2000, jsonLength: 2_000_000 };
 const EMPTY_BATCH: PushBatch = { entries: [], changes: [] };
 /** A smaller difference from the stored offset is attributed to latency, and causes no write. */
 const CLOCK_OFFSET_TOLERANCE_MS = 2000;
+/** A push up to this JSON length is not split after a timeout, because its size is not the cause. */
+const MIN_SPLIT_JSON_LENGTH = 200_000;
 const PAYLOAD_TOO_LARGE = 413;
 
 /** Never rejects, so that the request can stay unawaited while the database is in use. */
@@ -115,6 +117,13 @@ export async function exchangeChanges(options: ExchangeOptions): Promise<void> {
     const failure = await runPipeline(options, limits);
     if (!failure) return;
     const { batch, error } = failure;
+    if (isSyncTimeout(error) && batch.changes.length > 1) {
+      // On a slow link, the same batch would time out on every retry.
+      const jsonLength = Math.min(limits.jsonLength, JSON.stringify(batch.changes).length);
+      if (jsonLength <= MIN_SPLIT_JSON_LENGTH) throw error;
+      limits = { ...limits, jsonLength: jsonLength / 4 };
+      continue;
+    }
     if (!(error instanceof ApiError)) throw error;
 
     const { code, message } = error;

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 import type { MessageKey } from '../../../i18n/resources';
 import { ApiError } from '../../../services/api/ApiError';
 import { AppError } from '../../../utils/AppError';
@@ -37,6 +37,11 @@ const STATUSES_BY_MESSAGE_KEY: Partial<Record<MessageKey, SyncStatus>> = {
 export function getHttpStatus(error: unknown): number | undefined {
   if (error instanceof ApiError) return error.status;
   return isAxiosError(error) ? error.response?.status : undefined;
+}
+
+/** False for a timeout of the health check that precedes POST /sync. */
+export function isSyncTimeout(error: unknown): boolean {
+  return isAxiosError(error) && error.code === AxiosError.ECONNABORTED && error.config?.url === '/sync';
 }
 
 /** Converts a failed request into an `AppError`, which holds no token. Returns any other error unchanged. */
