@@ -186,6 +186,17 @@ test('future timestamps are lowered and sent again', async () => {
   expect(onClockWrong).toHaveBeenCalledTimes(1);
 });
 
+test('a lowered field timestamp that equals the lowered default is dropped', async () => {
+  const device = await createPairedDevice();
+  device.state.now = '2030-01-01T00:00:00.000Z';
+  const customerId = await device.database.write(seedCustomer);
+  await device.database.write((context) => updateCustomer(context, customerId, { name: 'Edited' }));
+  const { requests } = await runExchange(device, ({ changes }, requestIndex) => {
+    if (requestIndex === 0) throw buildRefusalError(changes[0]!, 'future_timestamp');
+  });
+  expect(requests[1]?.changes[0]?.updatedAt).toEqual({ default: expect.any(String) });
+});
+
 test('an unknown cursor uploads every record and photo again', async () => {
   const device = await createShopDevice();
   await device.database.write(async (context) => {

@@ -65,10 +65,12 @@ export async function lowerFutureTimestamps(db: Executor, serverTimeMs: number):
       .filter((timestampMs) => timestampMs <= limitMs);
     const loweredMs = Math.max(serverTimeMs, Math.max(...validMs) + 1);
     logicalClockMs = Math.max(logicalClockMs, loweredMs);
-    const lowered = { ...timestamps };
+    const lowerTimestamp = (timestamp: string): string =>
+      isFutureTimestamp(timestamp, serverTimeMs) ? formatTimestamp(loweredMs, installationId) : timestamp;
+    const lowered: FieldTimestamps = { default: lowerTimestamp(timestamps.default) };
     for (const [field, timestamp] of Object.entries(timestamps)) {
-      if (isFutureTimestamp(timestamp, serverTimeMs))
-        lowered[field] = formatTimestamp(loweredMs, installationId);
+      // As after a merge, no override repeats the default, so that equal copies are stored identically.
+      if (lowerTimestamp(timestamp) !== lowered.default) lowered[field] = lowerTimestamp(timestamp);
     }
     return lowered;
   }
