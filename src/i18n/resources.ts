@@ -1,7 +1,10 @@
 import type { ParseKeys } from 'i18next';
 import type { Language } from '../constants/languages';
+import { additionalTerms } from './messages/additionalTerms';
 import { applicant } from './messages/applicant';
 import { appraisals } from './messages/appraisals';
+import { backup } from './messages/backup';
+import { backupErrors } from './messages/backupErrors';
 import { billing } from './messages/billing';
 import { common } from './messages/common';
 import { completion } from './messages/completion';
@@ -19,6 +22,8 @@ import { exports } from './messages/exports';
 import { feed } from './messages/feed';
 import { join } from './messages/join';
 import { ledger } from './messages/ledger';
+import { ledgerEntry } from './messages/ledgerEntry';
+import { ledgerPrint } from './messages/ledgerPrint';
 import { onboarding } from './messages/onboarding';
 import { photos } from './messages/photos';
 import { pin } from './messages/pin';
@@ -33,8 +38,11 @@ import { transactionDetail } from './messages/transactionDetail';
 import { transactions } from './messages/transactions';
 
 const SECTIONS = {
+  additionalTerms,
   applicant,
   appraisals,
+  backup,
+  backupErrors,
   billing,
   common,
   completion,
@@ -52,6 +60,8 @@ const SECTIONS = {
   feed,
   join,
   ledger,
+  ledgerEntry,
+  ledgerPrint,
   onboarding,
   photos,
   pin,

@@ -6,6 +6,8 @@ import { colors } from '../config/theme';
 import { ApplicantGate } from '../features/applicant/components/ApplicantGate';
 import { AppraisalEditorScreen } from '../features/appraisals/screens/AppraisalEditorScreen';
 import { QuoteScreen } from '../features/appraisals/screens/QuoteScreen';
+import { BackupScreen } from '../features/backup/screens/BackupScreen';
+import { RestoreBackupScreen } from '../features/backup/screens/RestoreBackupScreen';
 import { useEntitlementRefresh } from '../features/billing/hooks/useEntitlementRefresh';
 import { PaywallScreen } from '../features/billing/screens/PaywallScreen';
 import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
@@ -16,12 +18,15 @@ import { DocumentScreen } from '../features/documents/screens/DocumentScreen';
 import { ExportsScreen } from '../features/exports/screens/ExportsScreen';
 import { ArticleScreen } from '../features/feed/screens/ArticleScreen';
 import { FeedScreen } from '../features/feed/screens/FeedScreen';
+import { LedgerEntryScreen } from '../features/ledger/screens/LedgerEntryScreen';
+import { LedgerPrintScreen } from '../features/ledger/screens/LedgerPrintScreen';
 import { ShopSetupScreen } from '../features/onboarding/screens/ShopSetupScreen';
 import { WelcomeScreen } from '../features/onboarding/screens/WelcomeScreen';
 import { CompletionScreen } from '../features/purchase/screens/CompletionScreen';
 import { ConsentScreen } from '../features/purchase/screens/ConsentScreen';
 import { CustomerStepScreen } from '../features/purchase/screens/CustomerStepScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
+import { AdditionalTermsScreen } from '../features/settings/screens/AdditionalTermsScreen';
 import { LicensesScreen } from '../features/settings/screens/LicensesScreen';
 import { ShopProfileScreen } from '../features/settings/screens/ShopProfileScreen';
 import { SyncStatusScreen } from '../features/sync/screens/SyncStatusScreen';
@@ -41,6 +46,7 @@ function OnboardingStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+      <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
       <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );
@@ -70,6 +76,10 @@ function ShopStack(): ReactElement {
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Feed" component={FeedScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="LedgerEntry" component={LedgerEntryScreen} />
+        <Stack.Screen name="LedgerPrint" component={LedgerPrintScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="AdditionalTerms" component={AdditionalTermsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </ApplicantGate>

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DeviceRole, FeedKind } from '../constants/enums';
+import type { LedgerCriteria } from '../features/ledger/repository/ledgerRepository';
 import type { DateRange } from '../utils/japanTime';
 
 export type TabRoutes = {
@@ -34,6 +35,11 @@ export type StackRoutes = {
   SyncStatus: undefined;
   Feed: { kind: FeedKind };
   Article: { feedItemId: string };
+  LedgerEntry: { ledgerEntryId: string };
+  LedgerPrint: { criteria: LedgerCriteria };
+  Backup: undefined;
+  RestoreBackup: undefined;
+  AdditionalTerms: undefined;
   Paywall: undefined;
 };
 

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const backupErrors = defineMessages({ en: {}, ja: {}, 'zh-Hans': {}, vi: {} });
