@@ -10,6 +10,7 @@ export interface Action<Parameters extends unknown[]> {
   isRunning: boolean;
   /** The user text of the last call's failure. */
   errorMessage: string | null;
+  clearError: () => void;
 }
 
 /** Runs what a button does. A failure shows as a toast, or with `inline` wherever the caller puts `errorMessage`. */
@@ -42,5 +43,5 @@ export function useAction<Parameters extends unknown[] = []>(
     }
   }
 
-  return { run, isRunning, errorMessage };
+  return { run, isRunning, errorMessage, clearError: () => setErrorMessage(null) };
 }
