@@ -69,6 +69,8 @@ export interface PurchaseOptions extends AppraisalOptions {
   /** Without it, the signature is skipped. */
   signaturePng?: string;
   paymentMethod?: PaymentMethod;
+  /** Stored only for a purchase that requires it. */
+  transactionPurpose?: string;
   voidReason?: string;
 }
 
@@ -105,6 +107,7 @@ export async function seedUnfinishedPurchase(
     verification,
     signaturePng,
     paymentMethod: _method,
+    transactionPurpose: _purpose,
     voidReason: _reason,
     ...appraisal
   } = options;
@@ -140,7 +143,11 @@ export async function seedUnfinishedPurchase(
 export async function seedPurchase(context: WriteContext, options: PurchaseOptions = {}): Promise<string> {
   const appraisalId = await seedUnfinishedPurchase(context, 'consented', options);
   const paymentMethod = options.paymentMethod ?? 'cash';
-  const transactionId = await completePurchase(context, appraisalId, { paymentMethod, bankAccount: null });
+  const transactionId = await completePurchase(context, appraisalId, {
+    paymentMethod,
+    bankAccount: null,
+    transactionPurpose: options.transactionPurpose ?? 'asset_sale',
+  });
   if (options.voidReason) await writeVoid(context, transactionId, options.voidReason);
   return transactionId;
 }

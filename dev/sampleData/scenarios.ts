@@ -28,11 +28,27 @@ async function seedShopWithVietnamesePurchase(context: WriteContext): Promise<vo
   await seedPurchase(context);
 }
 
+async function seedShopWithPreciousMetals(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  await seedUnfinishedPurchase(context, 'consented', {
+    lines: [
+      {
+        category: 'watches_jewelry',
+        name: '金無垢の腕時計',
+        features: 'K18、箱付き',
+        quantity: 1,
+        unitPrice: 2_400_000,
+      },
+    ],
+  });
+}
+
 const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   demo: seedDemoShop,
   emptyShop: seedShop,
   freeLimit: seedShopAtFreeLimit,
   incompleteSeller: seedShopWithIncompleteSeller,
+  preciousMetals: seedShopWithPreciousMetals,
   unregisteredDevice: seedUnregisteredDevice,
   vietnamesePurchase: seedShopWithVietnamesePurchase,
   voidedPurchase: seedShopWithVoidedPurchase,

@@ -62,11 +62,19 @@ test('the statement shows the payment, the totals per tax category and the deale
   expect(text).toContain('古物商特例');
 });
 
+test('the statement rounds the tax down once per document, not per line', async () => {
+  const line = { quantity: 1, unitPrice: 5000 };
+  const text = await readDocumentText('statement', { lines: [line, line] });
+
+  expect(text).toContain('Taxable at 10% ¥10,000 ¥909');
+});
+
 test('a registered seller’s statement has their number and confirmation instead of the exception', async () => {
   const text = await readDocumentText('statement', { customer: { invoiceNumber: INVOICE_NUMBER } });
 
   expect(text).toContain(INVOICE_NUMBER);
   expect(text).toContain('Seller’s confirmation');
+  expect(text).toContain('within 14 days');
   expect(text).not.toContain('古物商特例');
 });
 

@@ -16,6 +16,30 @@ export const completion = defineMessages({
     underAgeHint: 'Born {{date}}, so aged {{age}} today.',
     correctBirthDate: 'Correct the date of birth',
     takeConsent: 'Take consent again',
+    preciousMetals: {
+      title: 'Precious metals for cash',
+      notice:
+        'Watches and jewellery exceed {{threshold}} in cash. Keep the purpose of the deal and the time of the identity check for 7 years.',
+      purpose: 'Purpose of the deal',
+      purposePlaceholder: 'Choose below or type',
+      purposeRequired: 'Ask the seller for the purpose of the deal',
+      presets: {
+        unused_goods: 'Selling unused goods',
+        asset_sale: 'Cashing in assets',
+        inheritance: 'Settling an estate',
+        replacement: 'Funding a replacement',
+      },
+      verifiedAt: 'Identity checked at',
+      time: 'Time of the identity check',
+      timeHint: 'On {{date}}, Japan time',
+      timeRequired: 'Enter the time of the identity check, such as 14:30',
+      documentTitle: 'Identify the document in your own records',
+      documentDuty:
+        'Mekiki keeps at most four characters of its number, which is probably too few. Never record a My Number or a health insurance number.',
+      bullionTitle: 'Gold or platinum bullion',
+      bullionDuty:
+        'Keep a copy of the ID at any amount, and file a payment report (支払調書) above {{threshold}}. Mekiki does neither.',
+    },
     menu: {
       title: 'This purchase',
       changeItems: 'Change items',
@@ -40,6 +64,30 @@ export const completion = defineMessages({
     underAgeHint: '{{date}}生まれのため、本日時点で{{age}}歳です。',
     correctBirthDate: '生年月日を訂正する',
     takeConsent: '同意を取り直す',
+    preciousMetals: {
+      title: '貴金属等の現金取引',
+      notice:
+        '時計・宝飾品類の現金取引が{{threshold}}を超えます。犯罪収益移転防止法により、取引の目的と本人確認の時刻を7年間保存します。',
+      purpose: '取引の目的',
+      purposePlaceholder: '下から選ぶか入力',
+      purposeRequired: 'お客様に取引の目的を確認してください',
+      presets: {
+        unused_goods: '不用品の売却',
+        asset_sale: '資産の現金化',
+        inheritance: '相続品の整理',
+        replacement: '買い替え',
+      },
+      verifiedAt: '本人確認日時',
+      time: '本人確認の時刻',
+      timeHint: '{{date}}の時刻（日本時間）',
+      timeRequired: '本人確認の時刻を入力してください（例：14:30）',
+      documentTitle: '本人確認書類を特定できる記録を残してください',
+      documentDuty:
+        'Mekikiが保存する番号は下4桁までで、不十分なおそれがあります。マイナンバーや保険証の番号は記録しないでください。',
+      bullionTitle: '金地金・白金地金の場合',
+      bullionDuty:
+        '金額にかかわらず本人確認書類の写しの保存が、{{threshold}}超では支払調書の提出が必要です。どちらも店舗でご対応ください。',
+    },
     menu: {
       title: 'この買取',
       changeItems: '品物を変更する',
@@ -64,6 +112,28 @@ export const completion = defineMessages({
     underAgeHint: '出生于{{date}}，今天为{{age}}岁。',
     correctBirthDate: '更正出生日期',
     takeConsent: '重新征得同意',
+    preciousMetals: {
+      title: '贵金属现金交易',
+      notice: '钟表珠宝的现金交易超过{{threshold}}，须将交易目的和身份核验时间保存7年。',
+      purpose: '交易目的',
+      purposePlaceholder: '从下方选择或输入',
+      purposeRequired: '请向卖方确认交易目的',
+      presets: {
+        unused_goods: '出售闲置物品',
+        asset_sale: '资产变现',
+        inheritance: '处理遗产',
+        replacement: '以旧换新',
+      },
+      verifiedAt: '身份核验时间',
+      time: '身份核验时刻',
+      timeHint: '{{date}}，日本时间',
+      timeRequired: '请输入身份核验时刻，例如 14:30',
+      documentTitle: '请另行记录可识别证件的信息',
+      documentDuty: 'Mekiki 最多保存证件号码后4位，可能不够。切勿记录个人编号或健康保险号码。',
+      bullionTitle: '金条或铂金条',
+      bullionDuty:
+        '无论金额多少均须保存证件复印件；超过{{threshold}}须提交支付报告（支払調書）。两项均由店铺自行办理。',
+    },
     menu: {
       title: '本次收购',
       changeItems: '修改物品',
@@ -88,6 +158,30 @@ export const completion = defineMessages({
     underAgeHint: 'Sinh ngày {{date}}, hôm nay {{age}} tuổi.',
     correctBirthDate: 'Sửa ngày sinh',
     takeConsent: 'Lấy lại xác nhận đồng ý',
+    preciousMetals: {
+      title: 'Mua kim loại quý bằng tiền mặt',
+      notice:
+        'Đồng hồ và trang sức trả tiền mặt vượt {{threshold}}. Phải lưu mục đích giao dịch và giờ xác minh trong 7 năm.',
+      purpose: 'Mục đích giao dịch',
+      purposePlaceholder: 'Chọn bên dưới hoặc nhập',
+      purposeRequired: 'Hãy hỏi người bán mục đích giao dịch',
+      presets: {
+        unused_goods: 'Bán đồ không dùng',
+        asset_sale: 'Đổi tài sản lấy tiền',
+        inheritance: 'Bán đồ thừa kế',
+        replacement: 'Bán để mua đồ mới',
+      },
+      verifiedAt: 'Thời điểm xác minh',
+      time: 'Giờ xác minh danh tính',
+      timeHint: 'Ngày {{date}}, giờ Nhật Bản',
+      timeRequired: 'Nhập giờ xác minh, ví dụ 14:30',
+      documentTitle: 'Tự lưu thông tin nhận diện giấy tờ',
+      documentDuty:
+        'Mekiki chỉ lưu tối đa 4 ký tự cuối, có thể chưa đủ. Không ghi My Number hay số bảo hiểm y tế.',
+      bullionTitle: 'Vàng hoặc bạch kim thỏi',
+      bullionDuty:
+        'Lưu bản sao giấy tờ với mọi số tiền, và nộp báo cáo chi trả cho cơ quan thuế khi vượt {{threshold}}. Cửa hàng tự làm cả hai việc.',
+    },
     menu: {
       title: 'Giao dịch này',
       changeItems: 'Đổi sản phẩm',

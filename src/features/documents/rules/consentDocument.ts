@@ -1,8 +1,9 @@
 import { getTranslator } from '../../../i18n';
 import type { Purchase, StoredPurchase } from '../../../types/purchase';
-import { formatDate } from '../../../utils/formatDate';
+import { formatDate, formatDateTime } from '../../../utils/formatDate';
 import { formatOccupation } from '../../../utils/occupation';
 import { formatPhone } from '../../../utils/phone';
+import { formatTransactionPurpose } from '../../purchase/rules/preciousMetals';
 import {
   getNameLanguage,
   renderNoteBox,
@@ -39,7 +40,12 @@ function renderDeclarationBlock({ docLang, total, snapshot }: Purchase): Block {
   };
 }
 
-function renderSellerGrid({ docLang, snapshot: { customer }, verification }: Purchase): Block {
+function renderSellerGrid({
+  docLang,
+  snapshot: { customer },
+  verification,
+  transactionPurpose,
+}: Purchase): Block {
   const t = getTranslator(docLang);
   const birthDate = t('consentForm.birthDateWithAge', {
     date: formatDate(customer.birthDate, docLang),
@@ -69,6 +75,16 @@ function renderSellerGrid({ docLang, snapshot: { customer }, verification }: Pur
     [
       { label: t('terms.field.verificationMethod'), text: identityCheck },
       { label: t('consentForm.invoiceIssuer'), text: invoiceStatus },
+    ],
+    [
+      {
+        label: t('completion.preciousMetals.purpose'),
+        text: transactionPurpose ? formatTransactionPurpose(transactionPurpose, t) : '',
+      },
+      {
+        label: t('completion.preciousMetals.verifiedAt'),
+        text: transactionPurpose ? formatDateTime(verification.verifiedAt, docLang) : '',
+      },
     ],
   ]);
 }

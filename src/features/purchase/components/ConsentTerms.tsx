@@ -51,7 +51,14 @@ export function ConsentTerms({
           {renderParagraph(clause, translation?.clauses[index])}
         </Row>
       ))}
-      {text.additionalTerms !== '' && renderParagraph(text.additionalTerms, translation?.additionalTerms)}
+      {text.additionalTerms !== '' && (
+        <>
+          <Text role="heading" variant="bodyStrong" color="title">
+            {t('consentForm.additionalTerms')}
+          </Text>
+          {renderParagraph(text.additionalTerms, translation?.additionalTerms)}
+        </>
+      )}
     </Column>
   );
 }

@@ -8,10 +8,10 @@ import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useServices } from '../../../providers/RuntimeContext';
 import { AppError } from '../../../utils/AppError';
-import { completePurchase, type Payment } from '../repository/completionRepository';
+import { completePurchase } from '../repository/completionRepository';
 import type { UnfinishedPurchase } from '../repository/transactionRepository';
 import { findMissingFields } from '../rules/completionChecks';
-import { paymentSchema, type PaymentFormValues } from '../rules/paymentForm';
+import { createPaymentSchema, type Payment, type PaymentFormValues } from '../rules/paymentForm';
 import { useCustomerCorrection, type CustomerCorrection } from './useCustomerCorrection';
 
 export type PaymentForm = UseFormReturn<PaymentFormValues, unknown, Payment>;
@@ -23,7 +23,8 @@ interface Completion {
   scrollRef: RefObject<ScrollView | null>;
 }
 
-export function useCompletion({ appraisal, customer, transaction }: UnfinishedPurchase): Completion {
+export function useCompletion(purchase: UnfinishedPurchase): Completion {
+  const { activeLines, appraisal, customer, transaction, verification } = purchase;
   const navigation = useNavigation();
   const { haptics } = useServices();
   const scrollRef = useRef<ScrollView>(null);
@@ -31,8 +32,13 @@ export function useCompletion({ appraisal, customer, transaction }: UnfinishedPu
   const correction = useCustomerCorrection(customer);
   const allowLeaving = useDiscardGuard(correction.hasUnsavedInput);
   const paymentForm = useForm<PaymentFormValues, unknown, Payment>({
-    resolver: zodResolver(paymentSchema),
-    defaultValues: { paymentMethod: transaction.paymentMethod, bankAccount: customer.bankAccount ?? '' },
+    resolver: zodResolver(createPaymentSchema(activeLines, verification.verifiedAt)),
+    defaultValues: {
+      paymentMethod: transaction.paymentMethod,
+      bankAccount: customer.bankAccount ?? '',
+      transactionPurpose: '',
+      verificationTime: '',
+    },
     reValidateMode: 'onBlur',
   });
 

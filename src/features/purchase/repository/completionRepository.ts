@@ -1,4 +1,3 @@
-import type { PaymentMethod } from '../../../constants/enums';
 import type { WriteContext } from '../../../db/database';
 import { issueNumber } from '../../../db/installation';
 import { writePurchase } from '../../../db/purchases';
@@ -8,13 +7,9 @@ import { calculateTotal } from '../../../utils/totals';
 import { assertPurchasable, assertTotalWithinCap } from '../../appraisals/rules/appraisalStatus';
 import { updateCustomer } from '../../customers/repository/customerRepository';
 import { buildCustomerSnapshot, isConsentCurrent, toLineContent } from '../rules/completionChecks';
+import type { Payment } from '../rules/paymentForm';
+import { buildPreciousMetalsRecord } from '../rules/preciousMetals';
 import { getUnfinishedPurchase } from './transactionRepository';
-
-export interface Payment {
-  paymentMethod: PaymentMethod;
-  /** Used for a transfer only. */
-  bankAccount: string | null;
-}
 
 /** Runs the completion checks, then stores the snapshot and the ledger entries. Returns the transaction's id. */
 export async function completePurchase(
@@ -37,6 +32,11 @@ export async function completePurchase(
       'errors.consentOutdated',
     );
   }
+  const { transactionPurpose, verifiedAt } = buildPreciousMetalsRecord(
+    activeLines,
+    verification.verifiedAt,
+    payment,
+  );
 
   const isTransfer = payment.paymentMethod === 'transfer';
   const bankAccount = isTransfer ? payment.bankAccount : null;
@@ -56,9 +56,9 @@ export async function completePurchase(
     signatureSkipReason: transaction.signatureSkipReason,
     consentedAt,
     completedAt: context.now.toISOString(),
-    transactionPurpose: null,
+    transactionPurpose,
     replacesTransactionId: transaction.replacesTransactionId,
-    verification: verificationFields,
+    verification: { ...verificationFields, verifiedAt },
     snapshot: {
       appraisalNumber: appraisal.number,
       shop: { name, licenseNo, licenseAuthority, address, phone },

@@ -57,6 +57,10 @@ export function toVerificationInstant(date: string, now: Date): string {
   return date === toJapanDate(now) ? now.toISOString() : getDayStart(date);
 }
 
+export function hasVerificationTime(verifiedAt: string): boolean {
+  return verifiedAt !== getDayStart(toJapanDate(verifiedAt));
+}
+
 export function createVerificationSchema(
   today: string,
 ): z.ZodType<VerificationFields, VerificationFormValues> {

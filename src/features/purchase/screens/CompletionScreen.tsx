@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { CompletionSellerCard } from '../components/CompletionSellerCard';
 import { LineList } from '../components/LineList';
 import { PaymentFields } from '../components/PaymentFields';
+import { PreciousMetalsFields } from '../components/PreciousMetalsFields';
 import { PurchaseMenuButton } from '../components/PurchaseMenuButton';
 import { useCompletion } from '../hooks/useCompletion';
 import { getUnfinishedPurchase, type UnfinishedPurchase } from '../repository/transactionRepository';
@@ -55,6 +56,7 @@ function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactEl
       <CompletionSellerCard purchase={purchase} correction={correction} />
       <SectionTitle title={t('terms.field.paymentMethod')} />
       <PaymentFields form={paymentForm} />
+      <PreciousMetalsFields form={paymentForm} purchase={purchase} />
       <SectionTitle title={t('completion.items')} />
       <Card>
         <LineList lines={activeLines} />

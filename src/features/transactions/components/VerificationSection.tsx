@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/layout/Stack';
 import { LabeledValue } from '../../../components/ui/LabeledValue';
 import { useLanguage } from '../../../hooks/useLanguage';
-import type { VerificationFields } from '../../../types/purchase';
-import { formatDate } from '../../../utils/formatDate';
+import type { Purchase } from '../../../types/purchase';
+import { formatDate, formatDateTime } from '../../../utils/formatDate';
 import { toJapanDate } from '../../../utils/japanTime';
+import { formatTransactionPurpose } from '../../purchase/rules/preciousMetals';
 import { DetailSection } from './DetailSection';
 
-export function VerificationSection({ verification }: { verification: VerificationFields }): ReactElement {
+export function VerificationSection({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { verification, transactionPurpose } = purchase;
   const { method, docType, docNumberLast4, verifiedBy, verifiedAt } = verification;
   return (
     <DetailSection title={t('transactionDetail.verification')}>
@@ -24,10 +26,23 @@ export function VerificationSection({ verification }: { verification: Verificati
           <LabeledValue label={t('transactionDetail.documentNumber')} value={`•••• ${docNumberLast4}`} />
         ) : null}
         <LabeledValue label={t('terms.field.verifiedBy')} value={verifiedBy} language="ja" />
-        <LabeledValue
-          label={t('terms.field.verifiedAt')}
-          value={formatDate(toJapanDate(verifiedAt), language)}
-        />
+        {transactionPurpose ? (
+          <>
+            <LabeledValue
+              label={t('completion.preciousMetals.verifiedAt')}
+              value={formatDateTime(verifiedAt, language)}
+            />
+            <LabeledValue
+              label={t('completion.preciousMetals.purpose')}
+              value={formatTransactionPurpose(transactionPurpose, t)}
+            />
+          </>
+        ) : (
+          <LabeledValue
+            label={t('terms.field.verifiedAt')}
+            value={formatDate(toJapanDate(verifiedAt), language)}
+          />
+        )}
       </Column>
     </DetailSection>
   );

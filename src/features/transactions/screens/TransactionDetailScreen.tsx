@@ -37,7 +37,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
         <LineList lines={purchase.snapshot.lines} showPhotos />
       </DetailSection>
       <SellerSection purchase={purchase} />
-      <VerificationSection verification={purchase.verification} />
+      <VerificationSection purchase={purchase} />
       <PaymentSection purchase={purchase} />
       <ConsentSection purchase={purchase} />
       {isParent && !purchase.void && <VoidButton purchase={purchase} />}
