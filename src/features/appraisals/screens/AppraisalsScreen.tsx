@@ -9,6 +9,7 @@ import { NoResults } from '../../../components/ui/NoResults';
 import { PagedList } from '../../../components/ui/PagedList';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useToday } from '../../../hooks/useToday';
+import { BackupReminder } from '../../backup/components/BackupReminder';
 import { useShop } from '../../settings/hooks/useShop';
 import { SyncTabScreen } from '../../sync/components/SyncTabScreen';
 import { AppraisalListCard } from '../components/AppraisalListCard';
@@ -83,6 +84,7 @@ export function AppraisalsScreen(): ReactElement {
       summary={<DailySummary today={today} />}
       controls={
         <>
+          <BackupReminder />
           <SearchField label={t('appraisals.search')} value={searchQuery} onChangeText={setSearchQuery} />
           <ChipGroup
             isScrollable

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { PendingScreen } from '../../../components/layout/Screen';
+import { BackupOverview } from '../components/BackupOverview';
+import { RecoveryKeySetup } from '../components/RecoveryKeySetup';
+import { useBackupState } from '../hooks/useBackupState';
 
 export function BackupScreen(): ReactElement {
-  return <Screen title="Backup">{null}</Screen>;
+  const { t } = useTranslation();
+  const state = useBackupState();
+  if (!state.data) return <PendingScreen title={t('backup.title')} query={state} />;
+  const { recoveryKey, isKeyConfirmed } = state.data;
+  return recoveryKey && isKeyConfirmed ? <BackupOverview recoveryKey={recoveryKey} /> : <RecoveryKeySetup />;
 }

@@ -57,6 +57,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         onSelect={() => setRole('child')}
       />
       <Button
+        label={t('backup.restore.title')}
+        icon="archive-outline"
+        variant="link"
+        isCompact
+        onPress={() => navigation.navigate('RestoreBackup')}
+      />
+      <Button
         label={t('join.title.parent')}
         icon="cloud-download-outline"
         variant="link"

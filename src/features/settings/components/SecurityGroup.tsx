@@ -6,13 +6,16 @@ import { SettingsGroup } from '../../../components/ui/SettingsGroup';
 import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { Text } from '../../../components/ui/Text';
 import { useAction } from '../../../hooks/useAction';
+import { useIsParent } from '../../../hooks/useDeviceRole';
 import { useToast } from '../../../providers/ToastProvider';
 import { PinPromptSheet } from '../../applicant/components/PinPromptSheet';
 import { PinSetupSheet } from '../../applicant/components/PinSetupSheet';
 import { usePinState } from '../../applicant/hooks/usePinState';
+import { BackupRow } from '../../backup/components/BackupRow';
 
 export function SecurityGroup(): ReactElement {
   const { t } = useTranslation();
+  const isParent = useIsParent();
   const showToast = useToast();
   const { data: pinState, refetch } = usePinState();
   const [openSheet, setOpenSheet] = useState<'prompt' | 'setup' | null>(null);
@@ -47,6 +50,7 @@ export function SecurityGroup(): ReactElement {
           detail={pinState && t(pinState.credential ? 'settings.pin.change' : 'settings.pin.notSet')}
           onPress={pinChange.run}
         />
+        {isParent && <BackupRow />}
       </SettingsGroup>
       {openSheet === 'prompt' && (
         <PinPromptSheet onVerified={openSetupSheet} onReset={finishPinChange} onClose={closeSheet}>
