@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../providers/RuntimeContext';
-import type { FilePath } from '../../../services/types';
 import type { PrintableDocument } from '../rules/renderDocument';
+import { useSharePdf } from './useSharePdf';
 
 type OutputMethod = 'share' | 'print';
 
@@ -18,14 +18,12 @@ export interface DocumentOutput {
 /** Shares `document` as a PDF in the cache directory, or prints it. One attempt runs at a time. */
 export function useDocumentOutput({ fileName, ...job }: PrintableDocument): DocumentOutput {
   const { t } = useTranslation();
-  const { printer, sharing } = useServices();
+  const { printer } = useServices();
+  const sharePdf = useSharePdf();
   const [lastMethod, setLastMethod] = useState<OutputMethod>('share');
   const { run, isRunning, errorMessage } = useAction(async (method: OutputMethod) => {
     setLastMethod(method);
-    if (method === 'print') return printer.print(job);
-    const path: FilePath = `cache/documents/${fileName}`;
-    await printer.writePdf(job, path);
-    await sharing.shareFile(path, 'application/pdf');
+    await (method === 'print' ? printer.print(job) : sharePdf({ ...job, fileName }));
   }, 'inline');
 
   return {

@@ -6,6 +6,7 @@ export type Orientation = PrintJob['orientation'];
 /** All lengths are in points. */
 export const SECTION_GAP = 14;
 export const CELL_PADDING = 5;
+export const DENSE_CELL_PADDING = 2;
 export const BOX_PADDING = 10;
 /** An upper bound: engines round a hairline up to one CSS pixel. */
 export const RULE_WIDTH = 1;

@@ -28,7 +28,7 @@ export function paginateSections(sections: readonly Section[], pageHeight: numbe
     usedHeight += height + SECTION_GAP;
   }
 
-  function appendTable({ header, rows }: Table): void {
+  function appendTable({ columnGroup, header, rows }: Table): void {
     let pageRows: Html[] = [];
     rows.forEach((row, index) => {
       if (pageRows.length === 0) {
@@ -41,6 +41,7 @@ export function paginateSections(sections: readonly Section[], pageHeight: numbe
       if (nextRow && usedHeight + nextRow.height <= pageHeight) return;
       page.push(
         html`<table class="section">
+          ${columnGroup}
           <thead>
             ${header.markup}
           </thead>

@@ -1,4 +1,5 @@
 import type { Language } from '../../../constants/languages';
+import { memoize } from '../../../utils/memoize';
 import { html, type Html } from './html';
 
 /** In points. The stylesheet and the height estimates both derive from these values. */
@@ -9,6 +10,7 @@ export const TEXT_STYLES = {
   strong: { size: 10, lineHeight: 15, weight: 700 },
   body: { size: 10, lineHeight: 15, weight: 400 },
   small: { size: 9, lineHeight: 13, weight: 400 },
+  dense: { size: 7, lineHeight: 10, weight: 400 },
 } as const;
 
 export interface Paragraph {
@@ -34,12 +36,14 @@ const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
   [/[!-\u024f\u1e00-\u1eff]/, 0.6],
 ];
 
+const getCharacterWidthEm = memoize(
+  (character: string) => CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? 1.04,
+);
+
 function estimateWidthEm(word: string): number {
-  return [...word].reduce(
-    (width, character) =>
-      width + (CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? 1.04),
-    0,
-  );
+  let width = 0;
+  for (const character of word) width += getCharacterWidthEm(character);
+  return width;
 }
 
 function estimateLineCount(text: string, maxWidthEm: number): number {

@@ -20,6 +20,8 @@ interface DocumentContent {
   sections: Section[];
   /** Marks every page as void. */
   isVoided?: boolean;
+  /** Numbers the page even when it is the only one. */
+  showsSinglePageNumber?: boolean;
 }
 
 /** Renders the one HTML document that the preview, the PDF and the printer all use. */
@@ -30,16 +32,18 @@ export function renderDocument({
   fileName,
   sections,
   isVoided = false,
+  showsSinglePageNumber = false,
 }: DocumentContent): PrintableDocument {
   const t = getTranslator(language);
   const pages = paginateSections(sections, getContentSize(orientation).height - RUNNING_HEADER_HEIGHT);
+  const hasRunningHeader = isVoided || showsSinglePageNumber || pages.length > 1;
   const pageElements = pages.map((content, index) => {
     const runningHeader = html`<div class="running-header row">
       <p class="small">${name}</p>
       ${isVoided && html`<p class="strong void-mark">${t('documents.voidMark')}</p>`}
       <p class="small">${t('documents.pageNumber', { page: index + 1, pageCount: pages.length })}</p>
     </div>`;
-    return html`<section class="page">${(isVoided || pages.length > 1) && runningHeader}${content}</section>`;
+    return html`<section class="page">${hasRunningHeader && runningHeader}${content}</section>`;
   });
   const root = html`<!DOCTYPE html>
     <html lang="${language}">

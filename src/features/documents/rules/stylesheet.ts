@@ -4,6 +4,7 @@ import { html, type Html } from './html';
 import {
   BOX_PADDING,
   CELL_PADDING,
+  DENSE_CELL_PADDING,
   getContentSize,
   POINTS_PER_REM,
   RUNNING_HEADER_HEIGHT,
@@ -63,6 +64,9 @@ export function renderStylesheet(orientation: Orientation): Html {
       th, .summary td { background: ${paperColors.shade}; }
       .fields th { border-color: ${paperColors.rule}; }
       .fields th, .fields td { vertical-align: middle; }
+      colgroup.dense ~ * th, colgroup.dense ~ * td { padding: ${toCssLength(DENSE_CELL_PADDING)}; }
+      th.dense { font-weight: 700; vertical-align: middle; }
+      .voided td { background: ${paperColors.shade}; }
       .void-mark { align-self: flex-start; padding: 0 2.4rem; border: 0.1rem solid; letter-spacing: 0.2em; }
       .signature { display: block; object-fit: contain; border-bottom: 0.05rem solid; }
       .left { text-align: left; }

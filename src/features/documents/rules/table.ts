@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html, type Html } from './html';
 import { CELL_PADDING, RULE_WIDTH, toCssLength } from './pageGeometry';
 import { renderParagraphs, type Block, type Paragraph } from './paragraphs';
 
@@ -16,6 +16,8 @@ export interface TableCell {
 
 /** A page break may fall between any two `rows`, and `header` repeats after it. */
 export interface Table {
+  /** Sets the column widths when the first row of `header` has merged cells. */
+  columnGroup?: Html;
   header: Block;
   rows: Block[];
 }
