@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { seedPurchase } from '../../dev/sampleData/builders';
 import type { WriteContext } from '../../src/db/database';
 import { updateShop } from '../../src/features/settings/repository/shopRepository';
-import { launchShop, press } from '../support/app';
+import { launchShop, press, restartApp, typeText } from '../support/app';
 import { parseCsv, seedPurchaseAt } from '../support/csv';
 import type { TestDevice } from '../support/testDevice';
 
@@ -109,4 +109,59 @@ test('the transaction detail shares a CSV of that transaction alone', async () =
 
   const rows = parseCsv((await shareFile(device, 'Share CSV')).bytes);
   expect(rows.map((row) => row[2])).toEqual(['顧客名', 'Tran Mai']);
+});
+
+test.each(['Daily totals', 'Today'])(
+  'selecting "%s" clears the error and Retry of a failed export',
+  async (option) => {
+    const device = await openExports(seedPurchase);
+    device.faults.isSharingFailing = true;
+    await press('Share file');
+    await screen.findByRole('button', { name: 'Retry' });
+    await press(option, 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Share file', disabled: false })).toBeOnTheScreen();
+    expect(screen.queryByText('Couldn’t share the file')).not.toBeOnTheScreen();
+  },
+);
+
+test('the journal summary counts one row per tax category', async () => {
+  await openExports((context) => seedPurchase(context, { lines: [{}, { taxExempt: true }] }));
+  await press('Journal entries', 'radio');
+
+  expect(await screen.findByText('Yayoi · 2 rows')).toBeOnTheScreen();
+  expect(screen.getByTestId('export-total')).toHaveTextContent('¥15,000');
+});
+
+test('an edited account name survives a restart and is written to the journal', async () => {
+  const device = await openExports(seedPurchase);
+  await press('Journal entries', 'radio');
+  await press('Account names');
+  await typeText('Credit: paid in cash', '小口現金');
+  await press('Save');
+  await screen.findByText('仕入高 / 小口現金 / 普通預金');
+
+  await restartApp(device);
+  await press(/Transactions/, 'tab');
+  await press('Export');
+  await press('Journal entries', 'radio');
+  await press('Money Forward', 'radio');
+  const file = await shareFile(device);
+  expect(file.path).toContain('mekiki-moneyforward_');
+  expect(parseCsv(file.bytes)[1]?.[10]).toBe('小口現金');
+});
+
+test.each([
+  [' ', 'Enter an account name'],
+  ['现金', /standard Japanese characters/],
+  ['あ'.repeat(31), 'Use 30 characters or fewer'],
+])('the account name %j is refused', async (name, expectedError) => {
+  const device = await openExports(seedPurchase);
+  await press('Journal entries', 'radio');
+  await press('Account names');
+  await typeText('Credit: paid in cash', name);
+  await press('Save');
+
+  expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+  expect(await device.services.settingsStorage.getItem('journalAccounts')).toBeNull();
 });

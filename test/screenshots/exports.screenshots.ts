@@ -21,3 +21,13 @@ captureScreens('exports without purchases', async (app) => {
   await openExports(app, 'voidedPurchase');
   await app.capture('exports-empty');
 });
+
+captureScreens('exports of journal entries', async (app) => {
+  const { press, capture, t } = app;
+  await openExports(app, 'demo');
+  await press(t('exports.types.journal.title'), 'radio');
+  await press(t('exports.products.freee'), 'radio');
+  await capture('exports-journal');
+  await press(t('exports.accounts.title'));
+  await capture('exports-journal-accounts');
+});

@@ -18,6 +18,10 @@ export const exports = defineMessages({
         title: 'Monthly totals',
         description: 'Each month, within the period',
       },
+      journal: {
+        title: 'Journal entries',
+        description: 'For accounting software',
+      },
     },
     rowCount_one: '{{count}} row',
     rowCount_other: '{{count}} rows',
@@ -37,6 +41,24 @@ export const exports = defineMessages({
       transactionCount: 'Transaction count',
       totalAmount: 'Total purchase amount',
     },
+    software: 'Accounting software',
+    products: {
+      yayoi: 'Yayoi',
+      freee: 'freee',
+      moneyforward: 'Money Forward',
+    },
+    journalHint:
+      'One row per purchase and tax category, in Japanese. Voided purchases are left out. Check the accounts and tax categories after your first import.',
+    accounts: {
+      title: 'Account names',
+      hint: 'Enter the names exactly as in your accounting software. They are saved on this device.',
+      purchases: 'Debit: purchases',
+      cash: 'Credit: paid in cash',
+      transfer: 'Credit: paid by bank transfer',
+      required: 'Enter an account name',
+      tooLong: 'Use 30 characters or fewer',
+      unsupportedCharacter: 'Use standard Japanese characters, A–Z and digits only',
+    },
   },
   ja: {
     title: 'CSV出力',
@@ -54,6 +76,10 @@ export const exports = defineMessages({
       monthly: {
         title: '月別集計',
         description: '期間内の月ごとの合計',
+      },
+      journal: {
+        title: '仕訳データ',
+        description: '会計ソフトへの取り込み用',
       },
     },
     rowCount_other: '{{count}}行',
@@ -73,6 +99,24 @@ export const exports = defineMessages({
       transactionCount: '取引件数',
       totalAmount: '買取金額合計',
     },
+    software: '会計ソフト',
+    products: {
+      yayoi: '弥生会計',
+      freee: 'freee',
+      moneyforward: 'マネーフォワード',
+    },
+    journalHint:
+      '取引・税区分ごとに1行を出力します。取消済みの取引は含みません。初回の取り込み後に勘定科目と税区分をご確認ください。',
+    accounts: {
+      title: '勘定科目',
+      hint: '会計ソフトと同じ名称を入力してください。この端末に保存されます。',
+      purchases: '借方：仕入',
+      cash: '貸方：現金払い',
+      transfer: '貸方：振込',
+      required: '勘定科目を入力してください',
+      tooLong: '30文字以内で入力してください',
+      unsupportedCharacter: '環境依存文字や絵文字は使えません',
+    },
   },
   'zh-Hans': {
     title: '导出 CSV',
@@ -90,6 +134,10 @@ export const exports = defineMessages({
       monthly: {
         title: '每月汇总',
         description: '所选期间内每月的合计',
+      },
+      journal: {
+        title: '会计分录',
+        description: '用于导入会计软件',
       },
     },
     rowCount_other: '{{count}} 行',
@@ -109,6 +157,23 @@ export const exports = defineMessages({
       transactionCount: '交易笔数',
       totalAmount: '收购总额',
     },
+    software: '会计软件',
+    products: {
+      yayoi: '弥生会计',
+      freee: 'freee',
+      moneyforward: 'Money Forward',
+    },
+    journalHint: '每笔交易按税种各一行，以日语输出，不含已作废的交易。首次导入后请核对会计科目和税种。',
+    accounts: {
+      title: '会计科目',
+      hint: '请输入与会计软件中完全一致的名称。名称保存在本设备上。',
+      purchases: '借方：进货',
+      cash: '贷方：现金支付',
+      transfer: '贷方：银行转账',
+      required: '请输入会计科目',
+      tooLong: '请勿超过 30 个字符',
+      unsupportedCharacter: '只能使用常用日文字符、英文字母和数字',
+    },
   },
   vi: {
     title: 'Xuất CSV',
@@ -127,6 +192,10 @@ export const exports = defineMessages({
         title: 'Tổng theo tháng',
         description: 'Từng tháng trong khoảng đã chọn',
       },
+      journal: {
+        title: 'Bút toán',
+        description: 'Để nhập vào phần mềm kế toán',
+      },
     },
     rowCount_other: '{{count}} dòng',
     contentsHint: 'Không gồm giao dịch đã hủy. Tên cột theo ngôn ngữ chứng từ của cửa hàng.',
@@ -144,6 +213,24 @@ export const exports = defineMessages({
       period: 'Kỳ',
       transactionCount: 'Số lượng giao dịch',
       totalAmount: 'Tổng tiền thu mua',
+    },
+    software: 'Phần mềm kế toán',
+    products: {
+      yayoi: 'Yayoi',
+      freee: 'freee',
+      moneyforward: 'Money Forward',
+    },
+    journalHint:
+      'Mỗi giao dịch và loại thuế một dòng, bằng tiếng Nhật. Không gồm giao dịch đã hủy. Hãy kiểm tra tài khoản và loại thuế sau lần nhập đầu tiên.',
+    accounts: {
+      title: 'Tên tài khoản',
+      hint: 'Nhập tên đúng như trong phần mềm kế toán. Tên được lưu trên thiết bị này.',
+      purchases: 'Nợ: mua hàng',
+      cash: 'Có: trả tiền mặt',
+      transfer: 'Có: chuyển khoản',
+      required: 'Hãy nhập tên tài khoản',
+      tooLong: 'Tối đa 30 ký tự',
+      unsupportedCharacter: 'Chỉ dùng ký tự tiếng Nhật thông dụng, chữ không dấu và chữ số',
     },
   },
 });

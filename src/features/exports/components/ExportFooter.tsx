@@ -8,9 +8,10 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { describeError } from '../../../utils/describeError';
 import type { RangeExport } from '../hooks/useRangeExport';
+import { isJournalType } from '../rules/journalFormats';
 
 /** The row count and total of the file, or the reason that it cannot be shared, above the share button. */
-export function ExportFooter({ summary, share, progress }: RangeExport): ReactElement {
+export function ExportFooter({ type, summary, share, progress }: RangeExport): ReactElement {
   const { t } = useTranslation();
   const { data, error } = summary;
 
@@ -39,6 +40,7 @@ export function ExportFooter({ summary, share, progress }: RangeExport): ReactEl
       {share.errorMessage && <Banner tone="error" title={t('exports.failed')} message={share.errorMessage} />}
       <Row justify="space-between" isWrapping aria-live="polite">
         <Text variant="bodyStrong" color="secondary">
+          {isJournalType(type) && `${t(`exports.products.${type}`)} · `}
           {data ? t('exports.rowCount', { count: data.rowCount }) : t('common.loading')}
         </Text>
         {data && <Amount value={data.total} variant="largeAmount" testID="export-total" />}

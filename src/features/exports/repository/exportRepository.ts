@@ -3,7 +3,9 @@ import { and, between, count, countDistinct, eq, lte, sql, type SQL } from 'driz
 import type { PaymentMethod } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
 import { transactions } from '../../../db/schema';
+import type { PurchaseSnapshot } from '../../../types/purchase';
 import { addDays, type DateRange } from '../../../utils/japanTime';
+import type { JournalTransaction } from '../rules/journalEntries';
 
 export const BATCH_SIZE = 500;
 
@@ -14,10 +16,13 @@ export interface ExportSummary {
   total: number;
 }
 
-export interface ExportedTransaction {
+interface Cursor {
   number: string;
   completedDate: string;
   completedAt: string;
+}
+
+export interface ExportedTransaction extends Cursor {
   customerName: string | null;
   itemCount: number | null;
   total: number;
@@ -41,6 +46,18 @@ const PERIOD_KEYS: Record<Period, SQL<string>> = {
 };
 /** A prefix of `transactions_by_date` that identifies a transaction. */
 const SORT_KEY = sql`${transactions.completedDate}, ${transactions.completedAt}, ${transactions.number}`;
+/** These columns are never null in a completed transaction. */
+const CURSOR_COLUMNS = {
+  number: sql<string>`${transactions.number}`,
+  completedDate: sql<string>`${transactions.completedDate}`,
+  completedAt: sql<string>`${transactions.completedAt}`,
+};
+/** The number of entries that `buildJournalEntries` returns for a transaction. */
+const JOURNAL_ENTRY_COUNT = sql`(
+  select count(distinct line.value ->> 'taxExempt')
+  from json_each(${transactions.snapshot}, '$.lines') as line
+  where line.value ->> 'unitPrice' > 0
+)`;
 
 function matchRange({ from, to }: DateRange): SQL | undefined {
   return and(IS_COMPLETED, between(transactions.completedDate, from, to));
@@ -55,13 +72,17 @@ async function* iterateBatches<Row>(readBatch: (lastRow?: Row) => Promise<Row[]>
   } while (rows.length === BATCH_SIZE);
 }
 
+function matchAfterCursor(range: DateRange, cursor?: Cursor): SQL | undefined {
+  // A second lower bound would let SQLite start each batch at `range.from`.
+  const { completedDate = range.from, completedAt = '', number = '' } = cursor ?? {};
+  const isAfterCursor = sql`(${SORT_KEY}) > (${completedDate}, ${completedAt}, ${number})`;
+  return and(isAfterCursor, lte(transactions.completedDate, range.to));
+}
+
 function listTransactions(db: Executor, condition: SQL | undefined): Promise<ExportedTransaction[]> {
   return db
     .select({
-      // These three columns are never null in a completed transaction.
-      number: sql<string>`${transactions.number}`,
-      completedDate: sql<string>`${transactions.completedDate}`,
-      completedAt: sql<string>`${transactions.completedAt}`,
+      ...CURSOR_COLUMNS,
       customerName: transactions.customerName,
       itemCount: transactions.itemCount,
       total: transactions.total,
@@ -83,11 +104,30 @@ export async function findExportedTransaction(
 
 /** Yields the transactions in `range`, oldest first. */
 export function iterateTransactions(db: Executor, range: DateRange): AsyncGenerator<ExportedTransaction[]> {
-  return iterateBatches<ExportedTransaction>((lastRow) => {
-    // A second lower bound would let SQLite start each batch at `range.from`.
-    const { completedDate = range.from, completedAt = '', number = '' } = lastRow ?? {};
-    const isAfterCursor = sql`(${SORT_KEY}) > (${completedDate}, ${completedAt}, ${number})`;
-    return listTransactions(db, and(isAfterCursor, lte(transactions.completedDate, range.to)));
+  return iterateBatches<ExportedTransaction>((lastRow) =>
+    listTransactions(db, matchAfterCursor(range, lastRow)),
+  );
+}
+
+/** Like `iterateTransactions`, with the seller and lines as they were at completion. */
+export function iterateJournalTransactions(
+  db: Executor,
+  range: DateRange,
+): AsyncGenerator<JournalTransaction[]> {
+  return iterateBatches<JournalTransaction & Cursor>(async (lastRow) => {
+    const rows = await db
+      .select({
+        ...CURSOR_COLUMNS,
+        paymentMethod: transactions.paymentMethod,
+        snapshot: sql`${transactions.snapshot}`.mapWith(
+          (json: string) => JSON.parse(json) as PurchaseSnapshot,
+        ),
+      })
+      .from(transactions)
+      .where(and(IS_COMPLETED, matchAfterCursor(range, lastRow)))
+      .orderBy(SORT_KEY)
+      .limit(BATCH_SIZE);
+    return rows.map(({ snapshot: { customer, lines }, ...row }) => ({ ...row, customer, lines }));
   });
 }
 
@@ -113,16 +153,20 @@ export function iteratePeriodTotals(
   );
 }
 
-/** `rowCount` counts the periods that have a transaction, or the transactions when `period` is omitted. */
-export async function getExportSummary(
-  db: Executor,
-  range: DateRange,
-  period?: Period,
-): Promise<ExportSummary> {
+async function summarizeRange(db: Executor, range: DateRange, rowCount: SQL<number>): Promise<ExportSummary> {
   const summary = await db
-    .select({ rowCount: period ? countDistinct(PERIOD_KEYS[period]) : count(), total: TOTAL_SUM })
+    .select({ rowCount, total: TOTAL_SUM })
     .from(transactions)
     .where(matchRange(range))
     .get();
   return summary ?? { rowCount: 0, total: 0 };
+}
+
+/** `rowCount` counts the periods that have a transaction, or the transactions when `period` is omitted. */
+export function getExportSummary(db: Executor, range: DateRange, period?: Period): Promise<ExportSummary> {
+  return summarizeRange(db, range, period ? countDistinct(PERIOD_KEYS[period]) : count());
+}
+
+export function getJournalSummary(db: Executor, range: DateRange): Promise<ExportSummary> {
+  return summarizeRange(db, range, sql<number>`coalesce(sum(${JOURNAL_ENTRY_COUNT}), 0)`);
 }

@@ -1,16 +1,21 @@
 /** The CSV formats. An exporter only yields rows; `writeCsvFile` encodes them. */
 import type { TFunction } from 'i18next';
-import type { PaymentMethod } from '../../../constants/enums';
+import type { Category, PaymentMethod } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
 import { getTranslator } from '../../../i18n';
 import { AppError } from '../../../utils/AppError';
 import { toJapanIsoString, type DateRange } from '../../../utils/japanTime';
 import { getShop } from '../../settings/repository/shopRepository';
 import { UTF8_WITH_BOM, type CsvEncoding, type CsvRow } from '../rules/csv';
+import { DEFAULT_JOURNAL_ACCOUNTS, type JournalAccounts } from '../rules/journalAccounts';
+import { buildJournalEntries } from '../rules/journalEntries';
+import { JOURNAL_FORMATS, type JournalFormat, type JournalType } from '../rules/journalFormats';
 import type { CsvFile } from './csvWriter';
 import {
   findExportedTransaction,
   getExportSummary,
+  getJournalSummary,
+  iterateJournalTransactions,
   iteratePeriodTotals,
   iterateTransactions,
   type ExportedTransaction,
@@ -18,14 +23,20 @@ import {
   type Period,
 } from './exportRepository';
 
-export const EXPORT_TYPES = ['transactions', 'daily', 'monthly'] as const;
-export type ExportType = (typeof EXPORT_TYPES)[number];
+export const REPORT_TYPES = ['transactions', 'daily', 'monthly'] as const;
+export type ReportType = (typeof REPORT_TYPES)[number];
+export type ExportType = ReportType | JournalType;
 
 interface Exporter {
   encoding: CsvEncoding;
   getHeader: (t: TFunction) => CsvFile['header'];
   getSummary: (db: Executor, range: DateRange) => Promise<ExportSummary>;
-  iterateRows: (db: Executor, range: DateRange, t: TFunction) => AsyncIterable<CsvRow[]>;
+  iterateRows: (
+    db: Executor,
+    range: DateRange,
+    t: TFunction,
+    accounts: JournalAccounts,
+  ) => AsyncIterable<CsvRow[]>;
 }
 
 function toTransactionRows(transactions: ExportedTransaction[], t: TFunction): CsvRow[] {
@@ -77,10 +88,36 @@ function createPeriodExporter(period: Period): Exporter {
   };
 }
 
+function createJournalExporter({ encoding, header, buildRow, ...limits }: JournalFormat): Exporter {
+  return {
+    encoding,
+    getHeader: () => header,
+    getSummary: getJournalSummary,
+    async *iterateRows(db, range, _t, accounts) {
+      const translateToJapanese = getTranslator('ja');
+      const getCategoryName = (category: Category): string =>
+        translateToJapanese(`terms.category.${category}`);
+      const options = { ...limits, accounts, getCategoryName };
+      let sequenceNumber = 0;
+      for await (const batch of iterateJournalTransactions(db, range)) {
+        const rows = batch.flatMap((transaction) => {
+          const entries = buildJournalEntries(transaction, options);
+          if (entries.length > 0) sequenceNumber += 1;
+          return entries.map((entry) => buildRow(entry, sequenceNumber));
+        });
+        if (rows.length > 0) yield rows;
+      }
+    },
+  };
+}
+
 export const EXPORTERS: Record<ExportType, Exporter> = {
   transactions: transactionExporter,
   daily: createPeriodExporter('daily'),
   monthly: createPeriodExporter('monthly'),
+  yayoi: createJournalExporter(JOURNAL_FORMATS.yayoi),
+  freee: createJournalExporter(JOURNAL_FORMATS.freee),
+  moneyforward: createJournalExporter(JOURNAL_FORMATS.moneyforward),
 };
 
 /** Files use the shop's document language, so that they do not depend on who exports them. */
@@ -88,7 +125,12 @@ async function getFileTranslator(db: Executor): Promise<TFunction> {
   return getTranslator((await getShop(db)).docLang);
 }
 
-export async function prepareRangeCsv(db: Executor, type: ExportType, range: DateRange): Promise<CsvFile> {
+export async function prepareRangeCsv(
+  db: Executor,
+  type: ExportType,
+  range: DateRange,
+  accounts = DEFAULT_JOURNAL_ACCOUNTS,
+): Promise<CsvFile> {
   const t = await getFileTranslator(db);
   const { encoding, getHeader, iterateRows } = EXPORTERS[type];
   const dates = range.from === range.to ? range.from : `${range.from}_${range.to}`;
@@ -96,7 +138,7 @@ export async function prepareRangeCsv(db: Executor, type: ExportType, range: Dat
     fileName: `mekiki-${type}_${dates}.csv`,
     encoding,
     header: getHeader(t),
-    batches: iterateRows(db, range, t),
+    batches: iterateRows(db, range, t, accounts),
   };
 }
 
