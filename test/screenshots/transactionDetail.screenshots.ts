@@ -19,6 +19,7 @@ captureScreens('voided transaction', async ({ open, press, capture, getText, t }
   await open('voidedPurchase');
   await press(t('common.tabs.ledger'), 'tab');
   await press(/シルクスカーフ/);
+  await press(t('ledgerEntry.viewTransaction'));
   await getText(t('transactionDetail.verification')).waitFor();
   await capture('transaction-voided');
 });

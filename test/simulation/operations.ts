@@ -3,7 +3,14 @@ import { eq, isNull, sql } from 'drizzle-orm';
 import { SAMPLE_LINE, seedAppraisal, seedCustomer, seedPurchase } from '../../dev/sampleData/builders';
 import { getPurchase, writeVoid } from '../../src/db/purchases';
 import { assertParent } from '../../src/db/installation';
-import { appraisals, customers, itemLines, transactions } from '../../src/db/schema';
+import {
+  appraisals,
+  customers,
+  disposals,
+  itemLines,
+  ledgerEntries,
+  transactions,
+} from '../../src/db/schema';
 import {
   changeAppraisalStatus,
   deleteAppraisal,
@@ -13,6 +20,9 @@ import {
 import { addLine, removeLine, updateLine } from '../../src/features/appraisals/repository/lineRepository';
 import { deleteCustomer } from '../../src/features/customers/repository/customerDeletionRepository';
 import { updateCustomer } from '../../src/features/customers/repository/customerRepository';
+import { addCorrection } from '../../src/features/ledger/repository/correctionRepository';
+import { recordDisposal, voidDisposal } from '../../src/features/ledger/repository/disposalRepository';
+import { getSellerFields } from '../../src/features/ledger/rules/disposalRules';
 import { completePurchase } from '../../src/features/purchase/repository/completionRepository';
 import {
   getUnfinishedPurchase,
@@ -51,6 +61,8 @@ async function selectRecord(
 
 const selectAppraisal = (context, random) =>
   selectRecord(context, random, appraisals, sql`deleted_at IS NULL AND NOT has_purchase`);
+
+const selectLedgerEntry = (context, random) => selectRecord(context, random, ledgerEntries, sql`TRUE`);
 
 export const OPERATIONS: Record<string, Operation> = {
   async createCustomer(context, random) {
@@ -136,6 +148,28 @@ export const OPERATIONS: Record<string, Operation> = {
       context,
       (await selectRecord(context, random, transactions, eq(transactions.status, 'completed'))).id,
       'Wrong price',
+    );
+  },
+  async recordDisposal(context, random) {
+    const entry = await selectLedgerEntry(context, random);
+    await recordDisposal(context, entry.id, {
+      ...getSellerFields(entry),
+      kind: random.selectElement(['sale', 'return'] as const),
+      date: entry.date,
+      quantity: `${1 + random.getInteger(3)}`,
+    });
+  },
+  async voidDisposal(context, random) {
+    await voidDisposal(
+      context,
+      (await selectRecord(context, random, disposals, eq(disposals.voided, false))).id,
+    );
+  },
+  async addCorrection(context, random) {
+    await addCorrection(
+      context,
+      (await selectLedgerEntry(context, random)).id,
+      `Serial ${random.getInteger(1000)}`,
     );
   },
   async editShop(context, random) {

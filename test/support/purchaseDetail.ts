@@ -5,4 +5,5 @@ export async function openPurchaseDetail({ open, press, t }: PreviewApp, scenari
   await open(scenario);
   await press(t('common.tabs.ledger'), 'tab');
   await press(/シルクスカーフ/);
+  await press(t('ledgerEntry.viewTransaction'));
 }

@@ -40,6 +40,7 @@ async function explainQueries(read: Read) {
 
 const MONTH = { month: '2027-01', category: 'cameras', searchQuery: '' } as const;
 const SEARCH = { month: null, category: 'all', searchQuery: 'camera' } as const;
+const UNDISPOSED = { month: null, category: 'all', searchQuery: '', isUndisposedOnly: true } as const;
 
 test.each<[string, string, Read]>([
   [
@@ -70,6 +71,16 @@ test.each<[string, string, Read]>([
   ],
   ['ledger month', 'INDEX ledger_entries_by_date', (db) => listLedgerEntries(db, MONTH, FIRST_PAGE)],
   ['ledger search', 'INDEX ledger_entries_by_date', (db) => listLedgerEntries(db, SEARCH, FIRST_PAGE)],
+  [
+    'undisposed goods',
+    'INDEX ledger_entries_requiring_disposal',
+    (db) => listLedgerEntries(db, UNDISPOSED, FIRST_PAGE),
+  ],
+  [
+    'undisposed goods total',
+    'COVERING INDEX ledger_entries_requiring_disposal',
+    (db) => getLedgerTotal(db, UNDISPOSED),
+  ],
   ['ledger month total', 'COVERING INDEX ledger_entries_by_date', (db) => getLedgerTotal(db, MONTH)],
   ['ledger search total', 'COVERING INDEX ledger_entries_by_date', (db) => getLedgerTotal(db, SEARCH)],
 ])('the %s query uses %s and scans no table', async (_name, expectedIndex, read) => {

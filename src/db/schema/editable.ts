@@ -113,5 +113,5 @@ export const disposals = sqliteTable(
     counterpartySnapshot: text({ mode: 'json' }).$type<CounterpartySnapshot>().notNull(),
     voided: integer({ mode: 'boolean' }).notNull(),
   },
-  (table) => [index('disposals_by_ledger_entry').on(table.ledgerEntryId)],
+  (table) => [index('disposals_by_ledger_entry').on(table.ledgerEntryId, table.voided, table.quantity)],
 );

@@ -1,6 +1,7 @@
 /** Records that triggers make immutable once their transaction is completed. */
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { DISPOSAL_RECORD_THRESHOLDS } from '../../constants/disposalRecord';
 import {
   CATEGORIES,
   DOCUMENT_TYPES,
@@ -70,6 +71,13 @@ export const idVerifications = sqliteTable('id_verifications', {
   verifiedAt: text().notNull(),
 });
 
+/** Holds literals, since SQLite uses a partial index only when the query repeats its condition. */
+export const REQUIRES_DISPOSAL_RECORD = sql.raw(
+  `(${Object.entries(DISPOSAL_RECORD_THRESHOLDS)
+    .map(([category, threshold]) => `(category = '${category}' AND price >= ${threshold})`)
+    .join(' OR ')})`,
+);
+
 export const ledgerEntries = sqliteTable(
   'ledger_entries',
   {
@@ -109,6 +117,19 @@ export const ledgerEntries = sqliteTable(
       table.price,
       table.searchText,
     ),
+    index('ledger_entries_requiring_disposal')
+      .on(
+        table.date,
+        table.completedAt,
+        table.transactionNumber,
+        table.lineIndex,
+        table.category,
+        table.voided,
+        table.price,
+        table.quantity,
+        table.id,
+      )
+      .where(REQUIRES_DISPOSAL_RECORD),
     index('ledger_entries_by_transaction').on(table.transactionId),
     index('ledger_entries_by_name').on(table.nameSearchText, table.voided, table.completedAt),
     index('ledger_entries_by_serial')

@@ -1,14 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useDatabaseQuery, usePagedQuery, type PagedQuery } from '../../../hooks/useDatabaseQuery';
-import type { LedgerEntry } from '../../../types/records';
 import {
   getLedgerTotal,
   listLedgerEntries,
   type LedgerCriteria,
+  type LedgerListItem,
   type LedgerTotal,
 } from '../repository/ledgerRepository';
 
-export function useLedgerEntries(criteria: LedgerCriteria): PagedQuery<LedgerEntry> {
+export function useLedgerEntries(criteria: LedgerCriteria): PagedQuery<LedgerListItem> {
   return usePagedQuery(['ledgerEntries', criteria], (db, page) => listLedgerEntries(db, criteria, page));
 }
 

@@ -1,10 +1,11 @@
-import { and, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Category } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
 import type { Page } from '../../../db/paging';
-import { ledgerEntries } from '../../../db/schema';
+import { ledgerEntries, REQUIRES_DISPOSAL_RECORD } from '../../../db/schema';
 import { matchSearchText } from '../../../db/search';
 import type { LedgerEntry } from '../../../types/records';
+import { AppError } from '../../../utils/AppError';
 import { getMonthRange } from '../../../utils/japanTime';
 
 export interface LedgerCriteria {
@@ -12,6 +13,13 @@ export interface LedgerCriteria {
   month: string | null;
   category: Category | 'all';
   searchQuery: string;
+  /** Keeps the non-voided entries that require a disposal record and still have a remaining quantity. */
+  isUndisposedOnly?: boolean;
+}
+
+export interface LedgerListItem extends LedgerEntry {
+  disposedQuantity: number;
+  latestCorrectionText: string | null;
 }
 
 export interface LedgerTotal {
@@ -19,14 +27,62 @@ export interface LedgerTotal {
   total: number;
 }
 
-/** Reads only columns of `ledger_entries_by_date`, so rows that do not match are never loaded. */
-function matchCriteria({ month, category, searchQuery }: LedgerCriteria): SQL | undefined {
+/** The quantity of the outer query's entry that non-voided disposals cover. */
+const DISPOSED_QUANTITY = sql<number>`(
+  SELECT coalesce(sum(disposals.quantity), 0) FROM disposals
+  WHERE disposals.ledger_entry_id = ledger_entries.id AND disposals.voided = 0
+)`;
+
+const LIST_COLUMNS = {
+  ...getTableColumns(ledgerEntries),
+  disposedQuantity: DISPOSED_QUANTITY,
+  latestCorrectionText: sql<string | null>`(
+    SELECT text FROM ledger_corrections WHERE ledger_entry_id = ledger_entries.id
+    ORDER BY created_at DESC LIMIT 1
+  )`,
+};
+
+/** Compares `rowid`, which every index holds, so that the outer query needs no table row. */
+function matchCorrectionText(word: string): SQL | undefined {
+  const condition = matchSearchText(sql`correction.search_text`, word);
+  return (
+    condition &&
+    sql`ledger_entries.rowid IN (
+      SELECT entry.rowid FROM ledger_corrections AS correction
+      CROSS JOIN ledger_entries AS entry ON entry.id = correction.ledger_entry_id
+      WHERE ${condition}
+    )`
+  );
+}
+
+/** Reads only indexed columns of `ledger_entries`, so rows that do not match are never loaded. */
+export function matchLedgerCriteria(criteria: LedgerCriteria): SQL | undefined {
+  const { month, category, searchQuery, isUndisposedOnly } = criteria;
   const range = month === null ? null : getMonthRange(month);
   return and(
     range ? between(ledgerEntries.date, range.from, range.to) : undefined,
     category === 'all' ? undefined : eq(ledgerEntries.category, category),
-    matchSearchText(ledgerEntries.searchText, searchQuery),
+    ...searchQuery
+      .split(/\s+/)
+      .map((word) => or(matchSearchText(ledgerEntries.searchText, word), matchCorrectionText(word))),
+    isUndisposedOnly
+      ? and(
+          REQUIRES_DISPOSAL_RECORD,
+          eq(ledgerEntries.voided, false),
+          gt(ledgerEntries.quantity, DISPOSED_QUANTITY),
+        )
+      : undefined,
   );
+}
+
+export async function getLedgerEntry(db: Executor, ledgerEntryId: string): Promise<LedgerListItem> {
+  const entry = await db
+    .select(LIST_COLUMNS)
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.id, ledgerEntryId))
+    .get();
+  if (!entry) throw new AppError(`No ledger entry has id ${ledgerEntryId}`, 'errors.recordNotFound');
+  return entry;
 }
 
 /** Lists entries, voided ones included: the newest purchase first, and its lines in order. */
@@ -34,11 +90,11 @@ export function listLedgerEntries(
   db: Executor,
   criteria: LedgerCriteria,
   page: Page,
-): Promise<LedgerEntry[]> {
+): Promise<LedgerListItem[]> {
   return db
-    .select()
+    .select(LIST_COLUMNS)
     .from(ledgerEntries)
-    .where(matchCriteria(criteria))
+    .where(matchLedgerCriteria(criteria))
     .orderBy(
       desc(ledgerEntries.date),
       desc(ledgerEntries.completedAt),
@@ -54,7 +110,11 @@ export async function getLedgerTotal(db: Executor, criteria: LedgerCriteria): Pr
   const row = await db
     .select({ entryCount: count(), total: sql<number>`coalesce(sum(${ledgerEntries.price}), 0)` })
     .from(ledgerEntries)
-    .where(and(matchCriteria(criteria), eq(ledgerEntries.voided, false)))
+    .where(and(matchLedgerCriteria(criteria), eq(ledgerEntries.voided, false)))
     .get();
   return row ?? { entryCount: 0, total: 0 };
+}
+
+export function listTransactionEntries(db: Executor, transactionId: string): Promise<LedgerListItem[]> {
+  return db.select(LIST_COLUMNS).from(ledgerEntries).where(eq(ledgerEntries.transactionId, transactionId));
 }

@@ -10,7 +10,10 @@ import { VoidSheet } from './VoidSheet';
 export function VoidButton({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useForm<VoidForm>({ resolver: zodResolver(voidFormSchema), defaultValues: { reason: '' } });
+  const form = useForm<VoidForm>({
+    resolver: zodResolver(voidFormSchema),
+    defaultValues: { reason: '', areGoodsReturned: false },
+  });
   return (
     <>
       <Button

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { FormProvider, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { SwitchField } from '../../../components/forms/SwitchField';
 import { Banner } from '../../../components/ui/Banner';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
@@ -32,11 +33,12 @@ export function VoidSheet({ purchase, form, onClose }: VoidSheetProps): ReactEle
   const showToast = useToast();
   const currentMonth = getMonth(useToday());
   const purchaseMonth = getMonth(toJapanDate(purchase.completedAt));
+  const returnField = useController({ control: form.control, name: 'areGoodsReturned' }).field;
   const saveVoid = useDatabaseWrite(voidTransaction);
   const submit = useAction(
     () =>
-      form.handleSubmit(async ({ reason }) => {
-        await saveVoid(purchase.id, reason);
+      form.handleSubmit(async ({ reason, areGoodsReturned }) => {
+        await saveVoid(purchase.id, reason, { areGoodsReturned });
         onClose();
         showToast({ tone: 'success', message: t('transactionDetail.voided') });
       })(),
@@ -63,6 +65,12 @@ export function VoidSheet({ purchase, form, onClose }: VoidSheetProps): ReactEle
       <FormProvider {...form}>
         <FormTextField name="reason" label={t('transactionDetail.reason')} returnKeyType="done" />
       </FormProvider>
+      <SwitchField
+        label={t('transactionDetail.goodsReturned')}
+        hint={t('transactionDetail.goodsReturnedHint')}
+        value={returnField.value}
+        onChange={returnField.onChange}
+      />
       {submit.errorMessage && <Banner tone="error" message={submit.errorMessage} />}
       <Button
         variant="danger"

@@ -1,0 +1,3 @@
+DROP INDEX `disposals_by_ledger_entry`;--> statement-breakpoint
+CREATE INDEX `disposals_by_ledger_entry` ON `disposals` (`ledger_entry_id`,`voided`,`quantity`);--> statement-breakpoint
+CREATE INDEX `ledger_entries_requiring_disposal` ON `ledger_entries` (`date`,`completed_at`,`transaction_number`,`line_index`,`category`,`voided`,`price`,`quantity`,`id`) WHERE ((category = 'art' AND price >= 10000) OR (category = 'watches_jewelry' AND price >= 10000) OR (category = 'automobiles' AND price >= 10000) OR (category = 'motorcycles' AND price >= 0));

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../../components/layout/Divider';
+import { Column, Row } from '../../../components/layout/Stack';
+import { Amount } from '../../../components/ui/Amount';
+import { Badge } from '../../../components/ui/Badge';
+import { LabeledValue } from '../../../components/ui/LabeledValue';
+import { Text } from '../../../components/ui/Text';
+import { describeCounterparty, joinDetails } from '../rules/describeCounterparty';
+import type { DisposableEntry } from '../rules/disposalRules';
+import { DisposalBadge } from './DisposalBadge';
+
+interface LedgerEntryFieldsProps {
+  entry: DisposableEntry;
+  /** Truncates the features and serial number after this many lines. */
+  descriptionLineCount?: number;
+}
+
+export function LedgerEntryFields({ entry, descriptionLineCount }: LedgerEntryFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { serialNumber, counterpartySnapshot } = entry;
+  const description = joinDetails(entry.features, serialNumber && t('ledger.serialNumber', { serialNumber }));
+  return (
+    <>
+      <Column gap="xs">
+        <Row gap="md" align="flex-start">
+          <Column gap="none" isFlexible>
+            <Text variant="bodyStrong" color={entry.voided ? 'muted' : 'text'} language="ja">
+              {entry.name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {joinDetails(
+                t(`terms.category.${entry.category}`),
+                t('common.itemCount', { count: entry.quantity }),
+              )}
+            </Text>
+          </Column>
+          <Column gap="none" align="flex-end">
+            <Amount value={entry.price} isVoided={entry.voided} />
+            {entry.voided && <Badge label={t('terms.transactionStatus.voided')} tone="error" />}
+          </Column>
+        </Row>
+        {description !== '' && (
+          <Text variant="small" color="secondary" numberOfLines={descriptionLineCount}>
+            {description}
+          </Text>
+        )}
+        <DisposalBadge entry={entry} />
+      </Column>
+      <Divider />
+      <Column gap="xs">
+        <LabeledValue
+          label={t('ledger.counterparty')}
+          value={describeCounterparty(counterpartySnapshot, t)}
+        />
+        <LabeledValue label={t('terms.field.address')} value={counterpartySnapshot.address} language="ja" />
+        <LabeledValue
+          label={t('terms.field.verificationMethod')}
+          value={joinDetails(
+            t(`terms.verificationMethod.${entry.verificationMethod}`),
+            t(`terms.documentType.${entry.docType}`),
+          )}
+        />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+import type { CounterpartySnapshot } from '../../../types/purchase';
+import { formatOccupation } from '../../../utils/occupation';
+import { UNKNOWN_AGE } from './disposalRules';
+
+export function joinDetails(...details: string[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** The name, occupation and age, without those that were left blank. */
+export function describeCounterparty({ name, occupation, age }: CounterpartySnapshot, t: TFunction): string {
+  return joinDetails(
+    name,
+    formatOccupation(occupation, t),
+    age === UNKNOWN_AGE ? '' : t('common.age', { age }),
+  );
+}
