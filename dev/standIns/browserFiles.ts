@@ -25,6 +25,9 @@ export function createBrowserFiles(faults: Faults): FileStorage {
     write: (path, bytes) => writeBytes(path, bytes, false),
     append: (path, bytes) => writeBytes(path, bytes, true),
     read: async (path) => new Uint8Array(await (await getBrowserFile(path)).arrayBuffer()),
+    readRange: async (path, offset, byteCount) =>
+      new Uint8Array(await (await getBrowserFile(path)).slice(offset, offset + byteCount).arrayBuffer()),
+    getSize: async (path) => (await getBrowserFile(path)).size,
     exists: (path) => getBrowserFile(path).then(Boolean, () => false),
     async remove(path) {
       const root = await navigator.storage.getDirectory();

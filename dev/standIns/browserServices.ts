@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import appConfig from '../../app.json';
+import { PICKED_FILE_PATH } from '../../src/constants/directories';
 import { expoCrypto } from '../../src/services/expo/crypto';
 import { createSocket } from '../../src/services/expo/socket';
 import { expoSqlite } from '../../src/services/expo/sqlite';
 import type { Services } from '../../src/services/types';
 import { createBrowserFiles } from './browserFiles';
-import { createBrowserPhotoPicker } from './browserPhotoPicker';
+import { chooseBrowserFiles, createBrowserPhotoPicker } from './browserPhotoPicker';
 import { browserViews } from './browserViews';
 import { createFakeBilling, type StoreAccount } from './fakeBilling';
 import { addSqliteFaults, throwIfFailing, type Faults } from './faults';
@@ -42,6 +43,14 @@ export function createBrowserServices(faults: Faults, storeAccount: StoreAccount
         throwIfFailing(faults.isSharingFailing, 'The share sheet is unavailable');
         const download = path.slice(path.lastIndexOf('/') + 1).replace(/\.pdf$/, '.pdf.html');
         Object.assign(document.createElement('a'), { href: await files.getUri(path), download }).click();
+      },
+    },
+    documentPicker: {
+      async pickFile() {
+        const [file] = await chooseBrowserFiles('');
+        if (!file) return null;
+        await files.write(PICKED_FILE_PATH, new Uint8Array(await file.arrayBuffer()));
+        return PICKED_FILE_PATH;
       },
     },
     photoPicker: createBrowserPhotoPicker(faults),

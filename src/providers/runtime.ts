@@ -1,16 +1,25 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
+import { BACKUP_DIRECTORY, PHOTO_DIRECTORY, PICKED_FILE_PATH } from '../constants/directories';
 import { SECURE_STORAGE_KEYS } from '../constants/storageKeys';
 import type { Database } from '../db/database';
 import { createInstallation, findInstallation, generateNumberSuffix } from '../db/installation';
 import { openDatabase } from '../db/openDatabase';
+import { removeUncommittedPhotos } from '../features/backup/format/restoreBackup';
 import { createSyncEngine } from '../features/sync/engine/createSyncEngine';
 import type { SyncEngine } from '../features/sync/engine/types';
 import type { FilePath, Services } from '../services/types';
 import { loadSettingsStore, type SettingsState } from '../store/settingsStore';
 
-/** The directories that hold records or images. */
-const DATA_DIRECTORIES: FilePath[] = ['document/photos', 'cache/documents', 'cache/exports', 'cache/feed'];
+/** The paths that hold records or images. */
+const DATA_PATHS: FilePath[] = [
+  PHOTO_DIRECTORY,
+  BACKUP_DIRECTORY,
+  PICKED_FILE_PATH,
+  'cache/documents',
+  'cache/exports',
+  'cache/feed',
+];
 
 /** Everything that lives from one start of the app to its end. */
 export interface Runtime {
@@ -47,6 +56,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const settingsStore = await loadSettingsStore(services);
   const database = await openDatabase(services);
   await prepareInstallation(database, services);
+  await removeUncommittedPhotos(database, services);
   const syncEngine = await createSyncEngine({ database, services });
   syncEngine.start();
   return { services, database, settingsStore, syncEngine, queryClient: createQueryClient(database) };
@@ -60,7 +70,7 @@ export async function stopRuntime({ database, queryClient, syncEngine }: Runtime
 
 /** Requires a stopped runtime. The database goes last, so that a failed attempt can be repeated. */
 export async function eraseStorage(services: Services): Promise<void> {
-  for (const directory of DATA_DIRECTORIES) await services.files.remove(directory);
+  for (const path of DATA_PATHS) await services.files.remove(path);
   await removeSecrets(services);
   await services.sqlite.remove();
 }

@@ -14,6 +14,7 @@ export interface SqliteConnection {
 }
 
 export interface Sqlite {
+  /** Each call opens a separate connection. */
   open: () => Promise<SqliteConnection>;
   /** Deletes the database, which must be closed. */
   remove: () => Promise<void>;
@@ -46,6 +47,10 @@ export interface Crypto {
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns lower-case hexadecimal. */
   computeSha256: (bytes: Uint8Array) => Promise<string>;
+  /** AES-256-GCM with a random nonce. Returns the 12-byte nonce, the ciphertext and the 16-byte tag. */
+  encrypt: (plaintext: Uint8Array, keyHex: string, associatedData: Uint8Array) => Promise<Uint8Array>;
+  /** Reverses `encrypt`. Rejects when authentication fails. */
+  decrypt: (sealed: Uint8Array, keyHex: string, associatedData: Uint8Array) => Promise<Uint8Array>;
 }
 
 export interface KeyValueStorage {
@@ -62,6 +67,10 @@ export interface FileStorage {
   write: (path: FilePath, bytes: Uint8Array) => Promise<void>;
   append: (path: FilePath, bytes: Uint8Array) => Promise<void>;
   read: (path: FilePath) => Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes when the file ends first. */
+  readRange: (path: FilePath, offset: number, byteCount: number) => Promise<Uint8Array>;
+  /** Returns the size in bytes of an existing file. */
+  getSize: (path: FilePath) => Promise<number>;
   exists: (path: FilePath) => Promise<boolean>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   remove: (path: FilePath) => Promise<void>;
@@ -84,6 +93,11 @@ export interface Printer {
 export interface Sharing {
   /** Opens the share sheet. Cancelling it is not an error, and the result cannot be known. */
   shareFile: (path: FilePath, mimeType: string) => Promise<void>;
+}
+
+export interface DocumentPicker {
+  /** Copies the chosen file to the cache, replacing the previous copy. Returns null when the user cancels. */
+  pickFile: () => Promise<FilePath | null>;
 }
 
 export type PhotoSource = 'camera' | 'library';
@@ -178,6 +192,7 @@ export interface Services {
   files: FileStorage;
   printer: Printer;
   sharing: Sharing;
+  documentPicker: DocumentPicker;
   photoPicker: PhotoPicker;
   signatureRenderer: SignatureRenderer;
   screenLock: ScreenLock;

@@ -76,6 +76,7 @@ export async function createTestDevice({
         sharedFiles.push({ path: filePath, mimeType, bytes: Buffer.from(await files.read(filePath)) });
       },
     },
+    documentPicker: { pickFile: jest.fn(async () => null) },
     photoPicker: {
       pick: jest.fn(async () =>
         faults.isPhotoAccessDenied

@@ -6,6 +6,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { storeBilling } from './billing';
 import { CodeScanner } from './CodeScanner';
 import { expoCrypto } from './crypto';
+import { expoDocumentPicker } from './documentPicker';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { HtmlViewer } from './HtmlViewer';
@@ -33,6 +34,7 @@ export function createExpoServices(): Services {
     files: expoFiles,
     printer: expoPrinter,
     sharing: expoSharing,
+    documentPicker: expoDocumentPicker,
     photoPicker: expoPhotoPicker,
     signatureRenderer: svgSignatureRenderer,
     screenLock: expoScreenLock,

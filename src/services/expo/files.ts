@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FilePath, FileStorage } from '../types';
 
 export function resolveFileUri(path: FilePath): string {
@@ -33,6 +33,16 @@ export const expoFiles: FileStorage = {
   },
   append: async (path, bytes) => prepareFile(path).write(bytes, { append: true }),
   read: async (path) => new File(resolveFileUri(path)).bytes(),
+  async readRange(path, offset, byteCount) {
+    const handle = new File(resolveFileUri(path)).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+  getSize: async (path) => new File(resolveFileUri(path)).size,
   exists: async (path) => Paths.info(resolveFileUri(path)).exists,
   remove: async (path) => removeUri(resolveFileUri(path)),
   getUri: async (path) => resolveFileUri(path),

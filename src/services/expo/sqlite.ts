@@ -20,7 +20,7 @@ async function queryRows(
 
 export const expoSqlite: Sqlite = {
   async open() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
     return {
       execute: (sql) => database.execAsync(sql),
       query: (sql, parameters) => queryRows(database, sql, parameters),
