@@ -1,20 +1,13 @@
 import { isNotNull } from 'drizzle-orm';
 import type { DeviceRole } from '../../src/constants/enums';
+import { EDITABLE_TABLES } from '../../src/db/editableEntities';
 import { openDatabase } from '../../src/db/openDatabase';
 import { listPurchases } from '../../src/db/purchases';
-import * as schema from '../../src/db/schema';
+import { ledgerCorrections, ledgerEntries, transactions } from '../../src/db/schema';
 import { createSyncEngine } from '../../src/features/sync/engine/createSyncEngine';
 import { createTestDevice } from '../support/testDevice';
 
-const SYNCED_TABLES = [
-  'shops',
-  'customers',
-  'appraisals',
-  'itemLines',
-  'disposals',
-  'ledgerEntries',
-  'ledgerCorrections',
-] as const;
+const SYNCED_TABLES = { ...EDITABLE_TABLES, ledgerEntry: ledgerEntries, ledgerCorrection: ledgerCorrections };
 
 export type SimulatedDevice = Awaited<ReturnType<typeof createSimulatedDevice>>;
 
@@ -43,12 +36,13 @@ export async function createSimulatedDevice(role: DeviceRole) {
     /** Returns everything that must be equal on every device. */
     async readSyncedRecords() {
       const db = device.database.reader;
-      const purchases = await listPurchases(db, isNotNull(schema.transactions.completedAt));
+      const purchases = await listPurchases(db, isNotNull(transactions.completedAt));
       const records: Record<string, any[]> = {
         purchases: purchases.sort((a, b) => a.id.localeCompare(b.id)),
       };
-      for (const name of SYNCED_TABLES)
-        records[name] = await db.select().from(schema[name]).orderBy(schema[name].id);
+      for (const [entity, table] of Object.entries(SYNCED_TABLES)) {
+        records[entity] = await db.select().from(table).orderBy(table.id);
+      }
       return records;
     },
   };
