@@ -4,7 +4,6 @@ export const ledgerPrint = defineMessages({
   en: {
     title: 'Print the ledger',
     filter: 'Only entries matching: {{filter}}',
-    awaitingDisposal: 'Not yet disposed of',
     entryCount_one: '{{count}} entry',
     entryCount_other: '{{count}} entries',
     voidedCount: '{{voidedCount}} voided',
@@ -33,7 +32,6 @@ export const ledgerPrint = defineMessages({
   ja: {
     title: '台帳の印刷',
     filter: '抽出条件：{{filter}}',
-    awaitingDisposal: '未払出し',
     entryCount_other: '{{count}}件',
     voidedCount: 'うち取消{{voidedCount}}件',
     previewHint: '{{month}}の冒頭部分です。A4横で印刷されます。',
@@ -61,7 +59,6 @@ export const ledgerPrint = defineMessages({
   'zh-Hans': {
     title: '打印台账',
     filter: '筛选条件：{{filter}}',
-    awaitingDisposal: '尚未出库',
     entryCount_other: '{{count}}条',
     voidedCount: '其中作废{{voidedCount}}条',
     previewHint: '{{month}}的开头部分。台账以日文打印，A4横向。',
@@ -89,7 +86,6 @@ export const ledgerPrint = defineMessages({
   vi: {
     title: 'In sổ đồ cũ',
     filter: 'Chỉ gồm các mục khớp: {{filter}}',
-    awaitingDisposal: 'Chưa xuất hàng',
     entryCount_other: '{{count}} mục',
     voidedCount: '{{voidedCount}} mục đã hủy',
     previewHint: 'Phần đầu của {{month}}. Sổ được in bằng tiếng Nhật, khổ A4 ngang.',

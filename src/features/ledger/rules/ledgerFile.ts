@@ -44,6 +44,7 @@ export function describeFilter(criteria: LedgerCriteria, t: TFunction): string {
   const conditions = [
     criteria.searchQuery.trim(),
     criteria.category !== 'all' && t(`terms.category.${criteria.category}`),
+    criteria.isUndisposedOnly && t('ledger.undisposed.filter'),
   ].filter(Boolean);
   return conditions.length > 0 ? t('ledgerPrint.filter', { filter: conditions.join(' · ') }) : '';
 }
