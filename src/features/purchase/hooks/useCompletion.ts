@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type RefObject } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useAction, type Action } from '../../../hooks/useAction';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -21,6 +21,7 @@ interface Completion {
   correction: CustomerCorrection;
   complete: Action<[]>;
   scrollRef: RefObject<ScrollView | null>;
+  trackPreciousMetalsLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function useCompletion(purchase: UnfinishedPurchase): Completion {
@@ -28,6 +29,7 @@ export function useCompletion(purchase: UnfinishedPurchase): Completion {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const scrollRef = useRef<ScrollView>(null);
+  const preciousMetalsOffsetRef = useRef(0);
   const writeCompletion = useDatabaseWrite(completePurchase);
   const correction = useCustomerCorrection(customer);
   const allowLeaving = useDiscardGuard(correction.hasUnsavedInput);
@@ -67,11 +69,21 @@ export function useCompletion(purchase: UnfinishedPurchase): Completion {
     });
   }
 
+  function trackPreciousMetalsLayout({ nativeEvent }: LayoutChangeEvent): void {
+    preciousMetalsOffsetRef.current = nativeEvent.layout.y;
+  }
+
+  function revealErrors(errors: FieldErrors<PaymentFormValues>): void {
+    haptics.notify('error');
+    // Focus alone leaves the error text and the presets behind the footer.
+    if (errors.transactionPurpose)
+      scrollRef.current?.scrollTo({ y: preciousMetalsOffsetRef.current, animated: false });
+  }
+
   const complete = useAction(async () => {
-    const notifyError = (): void => haptics.notify('error');
-    if (await prepareCustomer()) await paymentForm.handleSubmit(submitPayment, notifyError)();
-    else notifyError();
+    if (await prepareCustomer()) await paymentForm.handleSubmit(submitPayment, revealErrors)();
+    else haptics.notify('error');
   });
 
-  return { paymentForm, correction, complete, scrollRef };
+  return { paymentForm, correction, complete, scrollRef, trackPreciousMetalsLayout };
 }

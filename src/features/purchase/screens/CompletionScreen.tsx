@@ -21,7 +21,7 @@ import { isConsentCurrent } from '../rules/completionChecks';
 function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { paymentForm, correction, complete, scrollRef } = useCompletion(purchase);
+  const { paymentForm, correction, complete, scrollRef, trackPreciousMetalsLayout } = useCompletion(purchase);
   const { appraisal, activeLines, customer, transaction } = purchase;
   const hasConsent = isConsentCurrent(transaction.consent, customer.id, activeLines);
 
@@ -56,7 +56,7 @@ function CompletionForm({ purchase }: { purchase: UnfinishedPurchase }): ReactEl
       <CompletionSellerCard purchase={purchase} correction={correction} />
       <SectionTitle title={t('terms.field.paymentMethod')} />
       <PaymentFields form={paymentForm} />
-      <PreciousMetalsFields form={paymentForm} purchase={purchase} />
+      <PreciousMetalsFields form={paymentForm} purchase={purchase} onLayout={trackPreciousMetalsLayout} />
       <SectionTitle title={t('completion.items')} />
       <Card>
         <LineList lines={activeLines} />
