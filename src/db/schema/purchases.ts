@@ -147,7 +147,7 @@ export const ledgerCorrections = sqliteTable(
     createdAt: text().notNull(),
     searchText: text().notNull(),
   },
-  (table) => [index('ledger_corrections_by_ledger_entry').on(table.ledgerEntryId)],
+  (table) => [index('ledger_corrections_by_ledger_entry').on(table.ledgerEntryId, table.searchText)],
 );
 
 /** Maintained by a trigger: the appraisals that have had several completed purchases at once. */
