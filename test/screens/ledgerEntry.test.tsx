@@ -25,7 +25,7 @@ async function sellWatches(context: WriteContext, quantity = '2') {
 async function openEntry(seed: (context: WriteContext) => Promise<unknown> = seedWatch) {
   const device = await launchShop(seed);
   await press('Ledger', 'tab');
-  await press(/Watch.*Seller/);
+  await press(/Watch/);
   await screen.findByText('Sales and returns');
   return device;
 }
@@ -169,7 +169,7 @@ test('a child receives disposals and corrections, and cannot add a correction', 
   await writeRemotely(correctEntry);
   await act(() => engine.syncNow());
   await press('Ledger', 'tab');
-  await press(/Watch.*Seller/);
+  await press(/Watch/);
 
   expect(await screen.findByText('Sale · 2 items')).toBeOnTheScreen();
   expect(screen.getByText('Gold, not steel')).toBeOnTheScreen();
