@@ -1,8 +1,8 @@
 import { seedPurchase, seedShop } from '../../dev/sampleData/builders';
 import { getPurchase, insertPurchases } from '../../src/db/purchases';
+import { BATCH_SIZE } from '../../src/db/iterateBatches';
 import { writeCsvFile } from '../../src/features/exports/repository/csvWriter';
 import { prepareTransactionCsv } from '../../src/features/exports/repository/exporters';
-import { BATCH_SIZE } from '../../src/features/exports/repository/exportRepository';
 import { encodeRows, UTF8_WITH_BOM } from '../../src/features/exports/rules/csv';
 import { addDays, getDayStart } from '../../src/utils/japanTime';
 import { exportRows, parseCsv } from '../support/csv';

@@ -2,12 +2,11 @@
 import { and, between, count, countDistinct, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { PaymentMethod } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
+import { BATCH_SIZE, iterateBatches } from '../../../db/iterateBatches';
 import { transactions } from '../../../db/schema';
 import type { PurchaseSnapshot } from '../../../types/purchase';
 import { addDays, type DateRange } from '../../../utils/japanTime';
 import type { JournalTransaction } from '../rules/journalEntries';
-
-export const BATCH_SIZE = 500;
 
 export type Period = 'daily' | 'monthly';
 
@@ -61,15 +60,6 @@ const JOURNAL_ENTRY_COUNT = sql`(
 
 function matchRange({ from, to }: DateRange): SQL | undefined {
   return and(IS_COMPLETED, between(transactions.completedDate, from, to));
-}
-
-/** Calls `readBatch` with the last row of the previous batch until a batch is not full. Yields no empty batch. */
-async function* iterateBatches<Row>(readBatch: (lastRow?: Row) => Promise<Row[]>): AsyncGenerator<Row[]> {
-  let rows: Row[] = [];
-  do {
-    rows = await readBatch(rows.at(-1));
-    if (rows.length > 0) yield rows;
-  } while (rows.length === BATCH_SIZE);
 }
 
 function matchAfterCursor(range: DateRange, cursor?: Cursor): SQL | undefined {

@@ -1,6 +1,7 @@
 /** Reads the ledger for printing: in transaction order, voided entries included, one month at a time. */
 import { and, between, count, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../../db/database';
+import { BATCH_SIZE, iterateBatches } from '../../../db/iterateBatches';
 import { ledgerEntries } from '../../../db/schema';
 import type { DateRange } from '../../../utils/japanTime';
 import type { PrintableDocument } from '../../documents/rules/renderDocument';
@@ -15,7 +16,6 @@ import { listCorrections } from './correctionRepository';
 import { listDisposals } from './disposalRepository';
 import { matchLedgerCriteria, type LedgerCriteria } from './ledgerRepository';
 
-const BATCH_SIZE = 500;
 /** About one page. */
 const PREVIEW_ENTRY_COUNT = 9;
 const MONTH = sql<string>`substr(${ledgerEntries.date}, 1, 7)`;
@@ -81,13 +81,8 @@ async function listRecords(
   }));
 }
 
-/** Yields no empty batch. */
-async function* iterateRecords(db: Executor, file: LedgerFile): AsyncGenerator<LedgerRecord[]> {
-  let records: LedgerRecord[] = [];
-  do {
-    records = await listRecords(db, file, BATCH_SIZE, records.at(-1));
-    if (records.length > 0) yield records;
-  } while (records.length === BATCH_SIZE);
+function iterateRecords(db: Executor, file: LedgerFile): AsyncGenerator<LedgerRecord[]> {
+  return iterateBatches<LedgerRecord>((lastRecord) => listRecords(db, file, BATCH_SIZE, lastRecord));
 }
 
 export async function prepareLedgerPreview(db: Executor, file: LedgerFile): Promise<PrintableDocument> {
