@@ -48,3 +48,31 @@ test('the longest features and 60 disposals of one entry are printed in full', a
   expect(pages.join('').match(/傷/g)).toHaveLength(2000);
   expect(pages.join('').match(/売却/g)).toHaveLength(60);
 });
+
+test('the longest addresses are printed in full', async ({ browser }) => {
+  const { entry } = createSampleRecords(1)[0]!;
+  const seller = { ...entry.counterpartySnapshot, address: '丘'.repeat(2000) };
+  const buyer = { ...SAMPLE_DISPOSAL.counterpartySnapshot, address: '峠'.repeat(2000) };
+  const { pages } = await printLedger(browser, [
+    {
+      entry: { ...entry, counterpartySnapshot: seller },
+      disposals: [{ ...SAMPLE_DISPOSAL, counterpartySnapshot: buyer }],
+      corrections: [],
+    },
+  ]);
+
+  expect(pages.join('').match(/丘/g)).toHaveLength(2000);
+  expect(pages.join('').match(/峠/g)).toHaveLength(2000);
+});
+
+test('corrections that exceed one page continue under the transaction number', async ({ browser }) => {
+  const record = createSampleRecords(5)[4]!;
+  const corrections = Array.from({ length: 6 }, () => ({
+    ...record.corrections[0]!,
+    text: '誤'.repeat(2000),
+  }));
+  const { pages } = await printLedger(browser, [{ ...record, corrections }]);
+
+  expect(pages.join('').match(/誤/g)).toHaveLength(12_000);
+  expect(pages.at(-1)).toContain('（続き）');
+});

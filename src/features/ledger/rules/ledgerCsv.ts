@@ -1,9 +1,9 @@
 import type { CsvRow } from '../../exports/rules/csv';
-import { FORM_COLUMNS, FORM_TEXT } from './ledgerForm';
+import { FORM_COLUMNS, FORM_TEXT, formatColumnLabel } from './ledgerForm';
 import type { LedgerRow } from './ledgerRows';
 
 export const LEDGER_CSV_HEADER = [
-  ...FORM_COLUMNS.map(({ group, label }) => (group ? `${FORM_TEXT[group]} ${label}` : label)),
+  ...FORM_COLUMNS.map(formatColumnLabel),
   FORM_TEXT.voided,
   FORM_TEXT.correction,
 ];

@@ -8,7 +8,6 @@ export const FORM_TEXT = {
   disposal: '払出し',
   purchase: '買受け',
   voided: '取消',
-  features: '特徴',
   correction: '訂正',
   continuation: '（続き）',
   overflow: '下欄に記載',
@@ -41,3 +40,8 @@ export const FORM_COLUMNS = [
 ] as const;
 
 export type FormColumn = (typeof FORM_COLUMNS)[number];
+
+/** Prefixes the label with its group, because both groups have columns of the same name. */
+export function formatColumnLabel({ group, label }: FormColumn): string {
+  return group ? `${FORM_TEXT[group]} ${label}` : label;
+}

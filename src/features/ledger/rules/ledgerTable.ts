@@ -9,13 +9,15 @@ import {
 } from '../../documents/rules/pageGeometry';
 import { renderParagraphs, TEXT_STYLES, type Block } from '../../documents/rules/paragraphs';
 import type { Table } from '../../documents/rules/table';
-import { FORM_COLUMNS, FORM_TEXT, type FormColumn } from './ledgerForm';
+import { FORM_COLUMNS, FORM_TEXT, formatColumnLabel, type FormColumn } from './ledgerForm';
 import type { LedgerRow } from './ledgerRows';
 
 const CELL_INSET = 2 * DENSE_CELL_PADDING + RULE_WIDTH;
 const NOTE_WIDTH = getContentSize('landscape').width - FORM_COLUMNS[0].width;
-/** Longer features move to a note across the table, because their narrow column could outgrow the page. */
-const MAX_FEATURES_LENGTH = 120;
+/** A taller cell moves to a note across the table, because its narrow column could outgrow the page. */
+const MAX_CELL_HEIGHT = 12 * TEXT_STYLES.dense.lineHeight + CELL_INSET;
+/** A page break cannot fall inside a block. The remainder of the page is for its headers. */
+const MAX_BLOCK_HEIGHT = 0.7 * getContentSize('landscape').height;
 
 function renderHeader(): Block {
   const groupCells = (['acquisition', 'disposal'] as const).map((group) => {
@@ -59,35 +61,50 @@ function joinBlocks(blocks: Block[]): Block {
   };
 }
 
-/** Builds the table of the statutory form. A row stays on one page with its features and corrections. */
+/** Builds the table of the statutory form. A row stays on one page with its notes, up to `MAX_BLOCK_HEIGHT`. */
 export function buildLedgerTable(rows: readonly LedgerRow[]): Table {
   // Dates, sellers and empty cells repeat, so each distinct text is measured once per column.
   const cellRenderers = FORM_COLUMNS.map((column) => ({
-    key: column.key,
+    column,
     renderText: memoize((text: string) => renderCell(text, column)),
   }));
 
-  function renderRow({ values, isVoided, corrections }: LedgerRow): Block {
-    const features = String(values.features ?? '');
-    const hasLongFeatures = features.length > MAX_FEATURES_LENGTH;
-    const printedValues = { ...values };
-    if (typeof values.price === 'number') printedValues.price = formatInteger(values.price, 'ja');
-    if (hasLongFeatures) printedValues.features = FORM_TEXT.overflow;
-    if (isVoided) printedValues.kind = `${values.kind ?? ''}\n(${FORM_TEXT.voided})`.trim();
-
+  function renderCells(values: LedgerRow['values'], isVoided: boolean): { row: Block; notes: Block[] } {
     const cells: Html[] = [];
+    const notes: Block[] = [];
     let height = 0;
-    for (const { key, renderText } of cellRenderers) {
-      const cell = renderText(String(printedValues[key] ?? ''));
+    for (const { column, renderText } of cellRenderers) {
+      const text = String(values[column.key] ?? '');
+      let cell = renderText(text);
+      if (cell.height > MAX_CELL_HEIGHT) {
+        notes.push(renderNoteRow(formatColumnLabel(column), text));
+        cell = renderText(FORM_TEXT.overflow);
+      }
       cells.push(cell.markup);
       height = Math.max(height, cell.height);
     }
-    return joinBlocks([
-      // prettier-ignore
-      { markup: html`<tr class="${isVoided && 'voided'}">${cells}</tr>`, height },
-      ...(hasLongFeatures ? [renderNoteRow(FORM_TEXT.features, features)] : []),
-      ...corrections.map((text) => renderNoteRow(FORM_TEXT.correction, text)),
-    ]);
+    // prettier-ignore
+    return { row: { markup: html`<tr class="${isVoided && 'voided'}">${cells}</tr>`, height }, notes };
+  }
+
+  function renderBlocks({ values, isVoided, corrections }: LedgerRow): Block[] {
+    const printedValues = { ...values };
+    if (typeof values.price === 'number') printedValues.price = formatInteger(values.price, 'ja');
+    if (isVoided) printedValues.kind = `${values.kind ?? ''}\n(${FORM_TEXT.voided})`.trim();
+    const { row, notes } = renderCells(printedValues, isVoided);
+    notes.push(...corrections.map((text) => renderNoteRow(FORM_TEXT.correction, text)));
+
+    const blocks: Block[] = [];
+    let block = row;
+    for (const note of notes) {
+      if (block.height + note.height > MAX_BLOCK_HEIGHT) {
+        blocks.push(block);
+        const { transactionNumber } = values;
+        block = renderCells({ transactionNumber, item: FORM_TEXT.continuation }, isVoided).row;
+      }
+      block = joinBlocks([block, note]);
+    }
+    return [...blocks, block];
   }
 
   const columns = FORM_COLUMNS.map(({ width }) => html`<col style="width: ${toCssLength(width)}" />`);
@@ -96,6 +113,6 @@ export function buildLedgerTable(rows: readonly LedgerRow[]): Table {
       ${columns}
     </colgroup>`,
     header: renderHeader(),
-    rows: rows.map(renderRow),
+    rows: rows.flatMap(renderBlocks),
   };
 }
