@@ -60,6 +60,7 @@ export const SAMPLE_LINE: LineFields = {
 export interface AppraisalOptions extends AppraisalChanges {
   lines?: Partial<LineFields>[];
   isQuoted?: boolean;
+  replacesTransactionId?: string;
 }
 
 export interface PurchaseOptions extends AppraisalOptions {

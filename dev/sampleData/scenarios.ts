@@ -2,6 +2,7 @@ import { FREE_APPRAISAL_LIMIT } from '../../src/constants/limits';
 import type { WriteContext } from '../../src/db/database';
 import { getInstallation } from '../../src/db/installation';
 import { openDatabase } from '../../src/db/openDatabase';
+import { getPurchase } from '../../src/db/purchases';
 import { prepareInstallation } from '../../src/providers/runtime';
 import type { Services } from '../../src/services/types';
 import { seedAppraisal, seedPurchase, seedShop, seedUnfinishedPurchase } from './builders';
@@ -21,6 +22,15 @@ async function seedShopWithIncompleteSeller(context: WriteContext): Promise<void
 async function seedShopWithVoidedPurchase(context: WriteContext): Promise<void> {
   await seedShop(context);
   await seedPurchase(context, { voidReason: '金額の入力誤り' });
+}
+
+async function seedShopWithReissuedPurchase(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  const { id, customerId } = await getPurchase(
+    context.db,
+    await seedPurchase(context, { voidReason: '金額の入力誤り' }),
+  );
+  await seedPurchase(context, { customerId, replacesTransactionId: id, lines: [{ unitPrice: 3500 }] });
 }
 
 async function seedShopWithVietnamesePurchase(context: WriteContext): Promise<void> {
@@ -49,6 +59,7 @@ const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   freeLimit: seedShopAtFreeLimit,
   incompleteSeller: seedShopWithIncompleteSeller,
   preciousMetals: seedShopWithPreciousMetals,
+  reissuedPurchase: seedShopWithReissuedPurchase,
   unregisteredDevice: seedUnregisteredDevice,
   vietnamesePurchase: seedShopWithVietnamesePurchase,
   voidedPurchase: seedShopWithVoidedPurchase,
