@@ -20,6 +20,7 @@ import {
 import { addLine, removeLine, updateLine } from '../../src/features/appraisals/repository/lineRepository';
 import { deleteCustomer } from '../../src/features/customers/repository/customerDeletionRepository';
 import { updateCustomer } from '../../src/features/customers/repository/customerRepository';
+import { mergeCustomer } from '../../src/features/customers/repository/duplicateRepository';
 import { addCorrection } from '../../src/features/ledger/repository/correctionRepository';
 import { recordDisposal, voidDisposal } from '../../src/features/ledger/repository/disposalRepository';
 import { getSellerFields } from '../../src/features/ledger/rules/disposalRules';
@@ -76,6 +77,11 @@ export const OPERATIONS: Record<string, Operation> = {
   },
   async deleteCustomer(context, random) {
     await deleteCustomer(context, (await selectRecord(context, random, customers)).id);
+  },
+  async mergeCustomer(context, random) {
+    const duplicate = await selectRecord(context, random, customers);
+    const existing = await selectRecord(context, random, customers);
+    await mergeCustomer(context, duplicate.id, existing.id, 'ja');
   },
   async createAppraisal(context, random) {
     const customerId = (await selectRecord(context, random, customers)).id;
