@@ -8,6 +8,13 @@ export const quote = defineMessages({
     validUntil: 'Valid until',
     editItems: 'Edit items',
     proceed: 'Proceed to customer',
+    partialDeal: {
+      action: 'Seller keeps some items',
+      summary: 'Seller keeps {{withdrawnCount}} of {{lineCount}} lines',
+      title: 'Items the seller keeps',
+      explanation: 'Mark what the seller takes home. It leaves the total, the documents and the ledger.',
+      withdrawn: 'Seller keeps it',
+    },
     expired: {
       notice: 'This quote has expired. Check the prices, then set a new date.',
       title: 'Proceed with an expired quote?',
@@ -45,6 +52,13 @@ export const quote = defineMessages({
     validUntil: '有効期限',
     editItems: '品物を編集',
     proceed: 'お客様情報へ進む',
+    partialDeal: {
+      action: '一部をお持ち帰りにする',
+      summary: '{{lineCount}}件中{{withdrawnCount}}件をお持ち帰り',
+      title: 'お持ち帰りの品物',
+      explanation: 'お客様が持ち帰る品物を選んでください。合計・書類・台帳には含まれません。',
+      withdrawn: 'お持ち帰り',
+    },
     expired: {
       notice: '有効期限が過ぎています。金額を確認し、期限を更新してください。',
       title: '期限切れの見積で進めますか？',
@@ -83,6 +97,13 @@ export const quote = defineMessages({
     validUntil: '有效期至',
     editItems: '编辑物品',
     proceed: '填写客户信息',
+    partialDeal: {
+      action: '客户保留部分物品',
+      summary: '客户保留{{lineCount}}项中的{{withdrawnCount}}项',
+      title: '客户保留的物品',
+      explanation: '请勾选客户带回的物品。这些物品不计入合计、单据和台账。',
+      withdrawn: '客户保留',
+    },
     expired: {
       notice: '报价已过期。请核对价格并更新有效期。',
       title: '要按已过期的报价继续吗？',
@@ -119,6 +140,13 @@ export const quote = defineMessages({
     validUntil: 'Hiệu lực đến',
     editItems: 'Sửa mặt hàng',
     proceed: 'Thông tin khách',
+    partialDeal: {
+      action: 'Khách giữ lại một số món',
+      summary: 'Khách giữ lại {{withdrawnCount}}/{{lineCount}} dòng',
+      title: 'Món khách giữ lại',
+      explanation: 'Đánh dấu món khách mang về. Món đó không tính vào tổng tiền, chứng từ và sổ.',
+      withdrawn: 'Khách giữ lại',
+    },
     expired: {
       notice: 'Báo giá đã hết hạn. Hãy kiểm tra giá rồi chọn ngày mới.',
       title: 'Dùng báo giá hết hạn?',

@@ -20,6 +20,14 @@ export const transactionDetail = defineMessages({
     consentForm: 'Consent form',
     shareCsv: 'Share CSV',
     viewCustomer: 'View customer',
+    reissue: {
+      start: 'Start corrected appraisal',
+      startHint: 'Buy these items again in a new appraisal, with the same lines and seller.',
+      resume: 'Open corrected appraisal',
+      resumeHint: 'A corrected appraisal has been started and is not completed yet.',
+      original: 'Replaces',
+      replacement: 'Replaced by',
+    },
     voidAction: 'Void transaction',
     voidTitle: 'Void this transaction?',
     voidExplanation:
@@ -51,6 +59,14 @@ export const transactionDetail = defineMessages({
     consentForm: '買取同意書',
     shareCsv: 'CSVを共有',
     viewCustomer: '顧客情報を見る',
+    reissue: {
+      start: '訂正して再査定',
+      startHint: '同じ品物とお客様で新しい査定を作成し、買取をやり直します。',
+      resume: '訂正中の査定を開く',
+      resumeHint: '訂正用の査定は作成済みで、まだ完了していません。',
+      original: '訂正前の取引',
+      replacement: '訂正後の取引',
+    },
     voidAction: '取引を取り消す',
     voidTitle: 'この取引を取り消しますか？',
     voidExplanation:
@@ -82,6 +98,14 @@ export const transactionDetail = defineMessages({
     consentForm: '收购同意书',
     shareCsv: '分享CSV',
     viewCustomer: '查看客户',
+    reissue: {
+      start: '更正并重新估价',
+      startHint: '沿用相同的物品和客户新建估价，重新办理收购。',
+      resume: '打开更正中的估价',
+      resumeHint: '更正用的估价已创建，尚未完成。',
+      original: '更正前的交易',
+      replacement: '更正后的交易',
+    },
     voidAction: '作废交易',
     voidTitle: '要作废此交易吗？',
     voidExplanation:
@@ -113,6 +137,14 @@ export const transactionDetail = defineMessages({
     consentForm: 'Giấy đồng ý',
     shareCsv: 'Chia sẻ CSV',
     viewCustomer: 'Xem khách hàng',
+    reissue: {
+      start: 'Lập phiếu điều chỉnh',
+      startHint: 'Thu mua lại bằng phiếu định giá mới, với cùng mặt hàng và khách hàng.',
+      resume: 'Mở phiếu điều chỉnh',
+      resumeHint: 'Phiếu điều chỉnh đã được lập nhưng chưa hoàn tất.',
+      original: 'Thay cho giao dịch',
+      replacement: 'Giao dịch thay thế',
+    },
     voidAction: 'Hủy giao dịch',
     voidTitle: 'Hủy giao dịch này?',
     voidExplanation:

@@ -6,13 +6,13 @@ import { useConfirm } from '../../../providers/ConfirmProvider';
 import { useToast } from '../../../providers/ToastProvider';
 import { usePlanUsage } from '../../billing/hooks/usePlanUsage';
 import { cancelTransaction } from '../../purchase/repository/transactionRepository';
-import type { AppraisalListRow } from '../repository/appraisalListRepository';
+import type { AppraisalListRow, AppraisalProgress } from '../repository/appraisalListRepository';
 import { deleteAppraisal } from '../repository/appraisalRepository';
 import { useStartAppraisal } from './useStartAppraisal';
 
 interface AppraisalListActions {
   startAppraisal: () => Promise<void>;
-  openAppraisal: (row: AppraisalListRow) => unknown;
+  openAppraisal: (progress: AppraisalProgress) => unknown;
   confirmDeletion: (row: AppraisalListRow) => Promise<void>;
 }
 
@@ -50,7 +50,7 @@ export function useAppraisalListActions(): AppraisalListActions {
     showToast({ tone: 'success', message: t('appraisals.delete.done') });
   });
 
-  function openAppraisal({ id: appraisalId, status, transactionStatus }: AppraisalListRow): unknown {
+  function openAppraisal({ id: appraisalId, status, transactionStatus }: AppraisalProgress): unknown {
     if (status === 'quoted') return navigation.navigate('Quote', { appraisalId });
     if (status !== 'converted') return navigation.navigate('AppraisalEditor', { appraisalId });
     if (transactionStatus === null) return takeover.run(appraisalId);

@@ -26,6 +26,9 @@ export interface AppraisalListRow extends Pick<
   activeLines: Pick<ItemLine, 'name' | 'category' | 'quantity'>[];
 }
 
+/** Determines the step at which an appraisal resumes. */
+export type AppraisalProgress = Pick<AppraisalListRow, 'id' | 'status' | 'transactionStatus'>;
+
 export interface DailyTotal {
   purchaseCount: number;
   total: number;

@@ -10,6 +10,7 @@ import { spacing } from '../../../config/theme';
 import type { ScreenProps } from '../../../navigation/types';
 import { DocumentActions } from '../../documents/components/DocumentActions';
 import { DocumentPreview } from '../../documents/components/DocumentPreview';
+import { PartialDealButton } from '../components/PartialDealButton';
 import { QuoteOptions } from '../components/QuoteOptions';
 import { useQuote } from '../hooks/useQuote';
 import { useQuoteActions } from '../hooks/useQuoteActions';
@@ -56,6 +57,7 @@ function LoadedQuoteScreen({ quote }: { quote: Quote }): ReactElement {
         ) : (
           <Banner tone="info" message={t('errors.appraisalLocked')} />
         )}
+        {canEdit && quote.lines.length > 1 && <PartialDealButton quote={quote} />}
         {canEdit && issueKey && (
           <Banner
             tone="warning"

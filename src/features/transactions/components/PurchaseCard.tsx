@@ -13,10 +13,12 @@ interface PurchaseCardProps {
   purchase: PurchaseListItem;
   /** Omits the date, for a list that is grouped by day. */
   isDateHidden?: boolean;
+  /** Replaces the default navigation to the detail. */
+  onPress?: () => unknown;
 }
 
 /** A completed or voided purchase, which opens its detail. */
-export function PurchaseCard({ purchase, isDateHidden }: PurchaseCardProps): ReactElement {
+export function PurchaseCard({ purchase, isDateHidden, onPress }: PurchaseCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -39,7 +41,7 @@ export function PurchaseCard({ purchase, isDateHidden }: PurchaseCardProps): Rea
           />
         </>
       }
-      onPress={() => navigation.navigate('TransactionDetail', { transactionId: purchase.id })}
+      onPress={onPress ?? (() => navigation.navigate('TransactionDetail', { transactionId: purchase.id }))}
     />
   );
 }
