@@ -4,13 +4,15 @@ import { AppState } from 'react-native';
 import * as lineSummary from '../../src/features/appraisals/components/editor/LineSummary';
 import { updateLine } from '../../src/features/appraisals/repository/lineRepository';
 import { press, selectOption, typeText } from '../support/app';
-import { openNewEditor, openSeededEditor, readAppraisals, readLines } from '../support/editor';
-import type { TestDevice } from '../support/testDevice';
+import {
+  expectLines,
+  expectTotal,
+  openNewEditor,
+  openSeededEditor,
+  readAppraisals,
+  readLines,
+} from '../support/editor';
 
-const expectTotal = (expected: string) =>
-  waitFor(() => expect(screen.getByTestId('editor-total')).toHaveTextContent(expected));
-const expectLines = (device: TestDevice, expected: object[]) =>
-  waitFor(async () => expect(await readLines(device)).toMatchObject(expected));
 const waitForEditorClose = () =>
   waitFor(() => expect(screen.queryByTestId('editor-total') === null).toBe(true));
 
@@ -171,7 +173,6 @@ test('a refresh shows stored changes without interrupting a composition', async 
 test('a removed line leaves the total and the database', async () => {
   const device = await openSeededEditor({ lines: [{}, { name: 'Coat' }] });
   await press('Remove item');
-  await press('Delete');
 
   await expectTotal('¥7,500');
   await expectLines(device, [{ name: 'シルクスカーフ' }]);

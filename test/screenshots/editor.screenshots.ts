@@ -47,3 +47,31 @@ captureScreens('editor', async (app) => {
   await getText(t('editor.declined')).scrollIntoViewIfNeeded();
   await capture('editor-declined');
 });
+
+captureScreens('editor history', async ({ page, open, press, typeText, getText, capture, t }) => {
+  await open('demo');
+  await press(t('appraisals.new'));
+  await typeText(t('terms.field.itemName'), 'ー');
+  const suggestion = page.getByRole('button', { name: /ー.*\d/ }).last();
+  await suggestion.waitFor();
+  await capture('editor-suggestions');
+  await suggestion.click();
+  const lastPrice = page.getByRole('button', { name: t('editor.lastPaid', { price: '' }).trim() });
+  await lastPrice.click();
+  await getText(t('editor.withdraw')).scrollIntoViewIfNeeded();
+  await capture('editor-last-price');
+  await typeText(t('terms.field.serialNumber'), '7K0412');
+  await getText(t('terms.field.features')).scrollIntoViewIfNeeded();
+  await page
+    .getByText(/T-\d{8}/)
+    .last()
+    .waitFor();
+  await capture('editor-serial-number');
+
+  await press(t('editor.duplicateItem'));
+  await press(t('editor.withdraw'));
+  await capture('editor-withdrawn');
+  await press(t('editor.duplicateItem'));
+  await press(t('editor.removeItem'));
+  await capture('editor-undo');
+});

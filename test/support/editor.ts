@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { isNull } from 'drizzle-orm';
 import { seedAppraisal, type AppraisalOptions } from '../../dev/sampleData/builders';
 import { appraisals, itemLines } from '../../src/db/schema';
@@ -32,3 +32,9 @@ export const readLines = (device: TestDevice) =>
     .from(itemLines)
     .where(isNull(itemLines.deletedAt))
     .orderBy(itemLines.lineIndex);
+
+export const expectTotal = (expected: string) =>
+  waitFor(() => expect(screen.getByTestId('editor-total')).toHaveTextContent(expected));
+
+export const expectLines = (device: TestDevice, expected: object[]) =>
+  waitFor(async () => expect(await readLines(device)).toMatchObject(expected));

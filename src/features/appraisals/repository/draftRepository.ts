@@ -1,7 +1,7 @@
 import type { WriteContext } from '../../../db/database';
 import type { DraftChanges } from '../rules/appraisalDraft';
 import { createAppraisal, updateAppraisal } from './appraisalRepository';
-import { addLine, removeLine, updateLine } from './lineRepository';
+import { addLine, assertHasActiveLine, removeLine, writeLineFields } from './lineRepository';
 
 interface SavedDraft {
   appraisalId: string;
@@ -17,9 +17,11 @@ export async function saveDraftChanges(
   const appraisalId = existingId ?? (await createAppraisal(context));
   await updateAppraisal(context, appraisalId, changes.header);
   for (const lineId of changes.removedLineIds) await removeLine(context, appraisalId, lineId);
-  for (const { id, fields } of changes.updatedLines) await updateLine(context, appraisalId, id, fields);
+  for (const { id, fields } of changes.updatedLines) await writeLineFields(context, appraisalId, id, fields);
   const addedIdsByKey = new Map<string, string>();
-  for (const { key, fields } of changes.addedLines)
-    addedIdsByKey.set(key, await addLine(context, appraisalId, fields));
+  for (const { key, fields, nextLineId } of changes.addedLines)
+    addedIdsByKey.set(key, await addLine(context, appraisalId, fields, nextLineId));
+  if (changes.updatedLines.some(({ fields }) => fields.withdrawn))
+    await assertHasActiveLine(context.db, appraisalId);
   return { appraisalId, addedIdsByKey };
 }

@@ -39,7 +39,8 @@ export interface DraftChanges {
   header: Partial<HeaderFields>;
   removedLineIds: string[];
   updatedLines: { key: string; id: string; fields: Partial<LineFields> }[];
-  addedLines: { key: string; fields: LineFields }[];
+  /** `nextLineId` is the stored line that follows the added one. */
+  addedLines: { key: string; fields: LineFields; nextLineId: string | null }[];
 }
 
 const isTaxExemptByDefault = (category: Category): boolean => category === 'vouchers';
@@ -58,6 +59,11 @@ export function createBlankLine(key: string, category: Category = 'household_goo
     photoUris: [],
   };
   return { key, id: null, ...createDraft(fields) };
+}
+
+/** Returns an unsaved line, which a save creates as a new record. */
+export function createUnsavedLine(key: string, values: LineFields): LineDraft {
+  return { ...createBlankLine(key), values };
 }
 
 function toLineDraft(line: ItemLine): LineDraft {
@@ -97,13 +103,20 @@ export function hasUnsavedInput(draft: AppraisalDraft): boolean {
   );
 }
 
+const getActiveTotal = (fields: LineFields): number => (fields.withdrawn ? 0 : calculateLineTotal(fields));
+
 const getTotalIncrease = (line: LineDraft): number =>
-  calculateLineTotal(line.values) - calculateLineTotal(line.stored);
+  getActiveTotal(line.values) - getActiveTotal(line.stored);
+
+function findNextLineId(lines: readonly LineDraft[], lineKey: string): string | null {
+  const index = lines.findIndex(({ key }) => key === lineKey);
+  return lines.slice(index + 1).find(({ id }) => id !== null)?.id ?? null;
+}
 
 function withholdIncrease(line: LineDraft): LineDraft {
   if (getTotalIncrease(line) <= 0) return line;
-  const { quantity, unitPrice } = line.stored;
-  return { ...line, values: { ...line.values, quantity, unitPrice } };
+  const { quantity, unitPrice, withdrawn } = line.stored;
+  return { ...line, values: { ...line.values, quantity, unitPrice, withdrawn } };
 }
 
 /**
@@ -123,7 +136,7 @@ export function collectChanges({ header, lines, removedLineIds }: AppraisalDraft
       ),
     addedLines: changedLines
       .filter(({ id }) => id === null)
-      .map(({ key, values }) => ({ key, fields: values })),
+      .map(({ key, values }) => ({ key, fields: values, nextLineId: findNextLineId(lines, key) })),
   };
 }
 

@@ -42,6 +42,11 @@ export function assertTotalWithinCap(total: number): void {
     throw new AppError(`total ${total} exceeds ${MAX_TOTAL_YEN}`, 'errors.totalTooLarge');
 }
 
+export function assertActiveLineRemains(lines: readonly { withdrawn: boolean }[]): void {
+  if (lines.length > 0 && lines.every((line) => line.withdrawn))
+    throw new AppError(`All ${lines.length} lines would be withdrawn`, 'editor.lastActiveLine');
+}
+
 /** A quote and a purchase need at least one line, and the ledger needs each line's name. */
 export function findLinesIssue(lines: readonly { name: string }[]): MessageKey | null {
   if (lines.length === 0) return 'errors.noLines';

@@ -40,7 +40,7 @@ function EditorContent(): ReactElement {
     >
       {canEdit ? (
         <>
-          <EditorLines onExpandedLayout={onExpandedLayout} />
+          <EditorLines onExpandedLayout={onExpandedLayout} onRemovalLayout={scrollToExpandedLine} />
           <HeaderFields />
         </>
       ) : (

@@ -4,13 +4,13 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from '../../../../components/layout/Divider';
 import { Row } from '../../../../components/layout/Stack';
 import { Amount } from '../../../../components/ui/Amount';
-import { Button } from '../../../../components/ui/Button';
+import { Banner } from '../../../../components/ui/Banner';
 import { Card } from '../../../../components/ui/Card';
 import { colors, spacing } from '../../../../config/theme';
-import { useConfirm } from '../../../../providers/ConfirmProvider';
 import { calculateLineTotal } from '../../../../utils/totals';
 import { useEditorActions } from '../../hooks/useEditor';
-import { isBlankLine, type LineDraft } from '../../rules/appraisalDraft';
+import type { LineDraft } from '../../rules/appraisalDraft';
+import { LineActions } from './LineActions';
 import { LineDescriptionFields } from './LineDescriptionFields';
 import { LinePhotos } from './LinePhotos';
 import { LinePriceFields } from './LinePriceFields';
@@ -21,38 +21,27 @@ interface ExpandedLineProps extends Pick<ViewProps, 'onLayout'> {
 
 export const ExpandedLine = memo(function ExpandedLine({ line, onLayout }: ExpandedLineProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { removeLine } = useEditorActions();
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed =
-      isBlankLine(line) ||
-      (await confirm({
-        title: t('editor.removeTitle'),
-        message: t('editor.removeMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) removeLine(line.key);
-  }
-
+  const { updateLine } = useEditorActions();
+  const takeBackLine = (): void => updateLine(line.key, () => ({ withdrawn: false }));
   return (
     <View onLayout={onLayout}>
       <Card style={styles.card}>
         <LineDescriptionFields line={line} />
         <LinePriceFields line={line} />
         <LinePhotos line={line} />
-        <Divider />
-        <Row justify="space-between" isWrapping>
-          <Button
-            label={t('editor.removeItem')}
-            icon="trash-outline"
-            variant="dangerLink"
-            isCompact
-            onPress={confirmRemoval}
-            style={styles.remove}
+        {line.values.withdrawn && (
+          <Banner
+            tone="neutral"
+            message={t('editor.withdrawn')}
+            action={{ label: t('editor.takeBack'), onPress: takeBackLine }}
           />
-          <Amount value={calculateLineTotal(line.values)} isVoided={line.values.withdrawn} />
+        )}
+        <Divider />
+        <Row gap="none" isWrapping>
+          <LineActions line={line} />
+          <View style={styles.total}>
+            <Amount value={calculateLineTotal(line.values)} isVoided={line.values.withdrawn} />
+          </View>
         </Row>
       </Card>
     </View>
@@ -61,5 +50,5 @@ export const ExpandedLine = memo(function ExpandedLine({ line, onLayout }: Expan
 
 const styles = StyleSheet.create({
   card: { borderColor: colors.title, paddingBottom: spacing.sm },
-  remove: { paddingHorizontal: 0 },
+  total: { marginLeft: 'auto' },
 });

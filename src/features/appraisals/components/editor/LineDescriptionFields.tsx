@@ -6,7 +6,9 @@ import { CATEGORY_ICONS } from '../../../../constants/categoryIcons';
 import { CATEGORIES } from '../../../../constants/enums';
 import { useEditorActions, useEditorState } from '../../hooks/useEditor';
 import { useEditorInput } from '../../hooks/useEditorInput';
-import { getCategoryUpdate, type LineDraft } from '../../rules/appraisalDraft';
+import { useSerialNumberWarning } from '../../hooks/useItemHistory';
+import { getCategoryUpdate, isBlankLine, type LineDraft } from '../../rules/appraisalDraft';
+import { NameSuggestions } from './NameSuggestions';
 
 export function LineDescriptionFields({ line }: { line: LineDraft }): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +17,8 @@ export function LineDescriptionFields({ line }: { line: LineDraft }): ReactEleme
   const features = useEditorInput(line, 'features');
   const serialNumber = useEditorInput(line, 'serialNumber');
   const isNameMissing = useEditorState((state) => state.isNameRequired) && line.values.name === '';
+  const isSuggesting = useEditorState((state) => state.isSuggesting);
+  const serialNumberWarning = useSerialNumberWarning(line.values.serialNumber);
   const categoryOptions = CATEGORIES.map((category) => ({
     value: category,
     label: t(`terms.category.${category}`),
@@ -26,9 +30,11 @@ export function LineDescriptionFields({ line }: { line: LineDraft }): ReactEleme
       <TextField
         {...name}
         label={t('terms.field.itemName')}
+        autoFocus={isBlankLine(line)}
         returnKeyType="done"
         error={name.error ?? (isNameMissing ? t('editor.nameRequired') : null)}
       />
+      {isSuggesting && <NameSuggestions line={line} />}
       <SelectField
         label={t('terms.field.category')}
         options={categoryOptions}
@@ -44,6 +50,7 @@ export function LineDescriptionFields({ line }: { line: LineDraft }): ReactEleme
       <TextField
         {...serialNumber}
         label={t('terms.field.serialNumber')}
+        warning={serialNumberWarning}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

@@ -12,6 +12,7 @@ import { formatYen } from '../../../../utils/formatYen';
 import { useEditorActions } from '../../hooks/useEditor';
 import { useEditorInput } from '../../hooks/useEditorInput';
 import type { LineDraft } from '../../rules/appraisalDraft';
+import { LastPriceButton } from './LastPriceButton';
 import { QuantityStepper } from './QuantityStepper';
 
 export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
@@ -33,6 +34,10 @@ export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
           style={styles.priceInput}
         />
       </Row>
+      <LastPriceButton
+        itemName={line.values.name}
+        onSelect={(price) => unitPrice.onChangeText(String(price))}
+      />
       <Field label={t('terms.field.condition')}>
         <ChipGroup
           options={CONDITIONS.map((value) => ({ value, label: t(`terms.condition.${value}`) }))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../../components/layout/Stack';
 import { Amount } from '../../../../components/ui/Amount';
 import { IconTile } from '../../../../components/ui/IconTile';
@@ -24,12 +25,19 @@ export function LineSummary({ values }: { values: LineFields }): ReactElement {
         <IconTile name={CATEGORY_ICONS[values.category]} />
       )}
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong" color={values.name ? 'text' : 'muted'} numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color={values.name && !values.withdrawn ? 'text' : 'muted'}
+          numberOfLines={2}
+          style={values.withdrawn && styles.withdrawn}
+        >
           {values.name || t('editor.unnamedItem')}
         </Text>
         <Row isWrapping justify="space-between" gap="none">
           <Text variant="caption" color="muted">
-            {`${values.quantity} × ${unitPrice} · ${t(`terms.condition.${values.condition}`)}`}
+            {values.withdrawn
+              ? t('editor.withdrawn')
+              : `${values.quantity} × ${unitPrice} · ${t(`terms.condition.${values.condition}`)}`}
           </Text>
           <Amount value={calculateLineTotal(values)} isVoided={values.withdrawn} />
         </Row>
@@ -37,3 +45,5 @@ export function LineSummary({ values }: { values: LineFields }): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ withdrawn: { textDecorationLine: 'line-through' } });
