@@ -53,6 +53,14 @@ async function seedShopWithPreciousMetals(context: WriteContext): Promise<void> 
   });
 }
 
+async function seedShopWithReturningSeller(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  await seedPurchase(context, {
+    customer: { hasStaffWarning: true, staffNote: '前回、付属品の有無で行き違いあり' },
+    verification: { docType: 'residence_card' },
+  });
+}
+
 const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   demo: seedDemoShop,
   emptyShop: seedShop,
@@ -60,6 +68,7 @@ const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   incompleteSeller: seedShopWithIncompleteSeller,
   preciousMetals: seedShopWithPreciousMetals,
   reissuedPurchase: seedShopWithReissuedPurchase,
+  returningSeller: seedShopWithReturningSeller,
   unregisteredDevice: seedUnregisteredDevice,
   vietnamesePurchase: seedShopWithVietnamesePurchase,
   voidedPurchase: seedShopWithVoidedPurchase,

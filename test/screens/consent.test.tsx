@@ -154,3 +154,13 @@ test('a failed write shows an error and keeps the signature', async () => {
   expect(screen.getAllByTestId('stroke').length).toBe(3);
   expect((await readPurchase()).transaction.status).toBe('consenting');
 });
+
+test('Back asks before it discards a drawn signature', async () => {
+  await openConsentStep();
+  await drawSignature();
+  await press('Back');
+  await screen.findByText('Discard the signature?');
+  await press('Discard');
+
+  expect(await screen.findByRole('tab', { name: 'Appraisals' })).toBeOnTheScreen();
+});

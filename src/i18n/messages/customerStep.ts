@@ -36,6 +36,12 @@ export const customerStep = defineMessages({
       verifiedByRequired: 'Enter the name of the staff member who checked the ID',
       futureDate: 'The verification date can’t be in the future',
     },
+    recentSellers: 'Recent sellers',
+    otherSellers: 'Someone else',
+    discardSignature: {
+      title: 'Discard the signature?',
+      message: 'The signature isn’t saved yet. The seller will need to sign again.',
+    },
   },
   ja: {
     title: 'お客様・本人確認',
@@ -71,6 +77,12 @@ export const customerStep = defineMessages({
       passport: 'パスポートには住所の記載がない場合があります。住所は別の書類で確認してください。',
       verifiedByRequired: '本人確認をした担当者名を入力してください',
       futureDate: '確認日に未来の日付は指定できません',
+    },
+    recentSellers: '最近のお客様',
+    otherSellers: 'ほかのお客様',
+    discardSignature: {
+      title: '署名を破棄しますか？',
+      message: '署名はまだ保存されていません。もう一度お客様に署名していただく必要があります。',
     },
   },
   'zh-Hans': {
@@ -108,6 +120,12 @@ export const customerStep = defineMessages({
       verifiedByRequired: '请输入核验证件的店员姓名',
       futureDate: '核验日期不能晚于今天',
     },
+    recentSellers: '最近的客户',
+    otherSellers: '其他客户',
+    discardSignature: {
+      title: '放弃签名？',
+      message: '签名尚未保存，卖家需要重新签名。',
+    },
   },
   vi: {
     title: 'Xác minh khách',
@@ -143,6 +161,12 @@ export const customerStep = defineMessages({
       passport: 'Hộ chiếu có thể không ghi địa chỉ. Hãy kiểm tra địa chỉ trên một giấy tờ khác.',
       verifiedByRequired: 'Nhập tên nhân viên đã kiểm tra giấy tờ',
       futureDate: 'Ngày xác minh không thể ở tương lai',
+    },
+    recentSellers: 'Người bán gần đây',
+    otherSellers: 'Người bán khác',
+    discardSignature: {
+      title: 'Bỏ chữ ký?',
+      message: 'Chữ ký chưa được lưu. Người bán sẽ phải ký lại.',
     },
   },
 });

@@ -40,6 +40,14 @@ export const customers = defineMessages({
       referencedByLedger: 'Customer is referenced by ledger',
       purchaseInProgress: 'This customer has a purchase in progress. Cancel it before deleting.',
     },
+    lastVisit: 'Last visit {{date}} · {{document}}',
+    duplicate: {
+      title: 'Use existing?',
+      message:
+        '{{name}} is already registered with this name and date of birth. The new details will update that customer.',
+      merge: 'Use existing customer',
+      dismiss: 'This is someone else',
+    },
   },
   ja: {
     new: '新規登録',
@@ -79,6 +87,13 @@ export const customers = defineMessages({
       referencedByLedger: '古物台帳に記録があるお客様は削除できません',
       purchaseInProgress: 'このお客様は買取手続き中です。手続きを中止してから削除してください。',
     },
+    lastVisit: '前回 {{date}} · {{document}}',
+    duplicate: {
+      title: '登録済みのお客様を使いますか？',
+      message: '氏名と生年月日が同じ「{{name}}」様が登録済みです。今回の入力内容で登録情報を更新します。',
+      merge: '登録済みのお客様を使う',
+      dismiss: '別のお客様です',
+    },
   },
   'zh-Hans': {
     new: '新建客户',
@@ -116,6 +131,13 @@ export const customers = defineMessages({
       done: '客户已删除',
       referencedByLedger: '台账中有该客户的记录，无法删除',
       purchaseInProgress: '该客户有正在进行的收购，请先取消再删除。',
+    },
+    lastVisit: '上次到店 {{date}} · {{document}}',
+    duplicate: {
+      title: '使用现有客户？',
+      message: '已有姓名和出生日期相同的客户“{{name}}”。本次填写的信息将更新该客户的资料。',
+      merge: '使用现有客户',
+      dismiss: '不是同一人',
     },
   },
   vi: {
@@ -155,6 +177,14 @@ export const customers = defineMessages({
       done: 'Đã xóa khách hàng',
       referencedByLedger: 'Không thể xóa vì khách hàng đã được ghi trong sổ đồ cũ',
       purchaseInProgress: 'Khách hàng này có giao dịch đang thực hiện. Hãy hủy giao dịch trước khi xóa.',
+    },
+    lastVisit: 'Lần trước {{date}} · {{document}}',
+    duplicate: {
+      title: 'Dùng khách hàng đã có?',
+      message:
+        '{{name}} đã được đăng ký với cùng họ tên và ngày sinh. Thông tin mới sẽ cập nhật cho khách hàng đó.',
+      merge: 'Dùng khách hàng đã có',
+      dismiss: 'Đây là người khác',
     },
   },
 });

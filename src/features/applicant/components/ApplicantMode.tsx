@@ -6,10 +6,11 @@ import { Text } from '../../../components/ui/Text';
 import { useAction } from '../../../hooks/useAction';
 import { ConfirmProvider } from '../../../providers/ConfirmProvider';
 import { LanguageProvider } from '../../../providers/LanguageProvider';
-import { useSettings } from '../../../providers/RuntimeContext';
+import { useServices, useSettings } from '../../../providers/RuntimeContext';
 import { ToastProvider } from '../../../providers/ToastProvider';
 import type { ApplicantLock } from '../../../store/settingsStore';
 import { useHardwareBackBlocker } from '../hooks/useHardwareBackBlocker';
+import { saveFormDraft } from '../repository/formDraftRepository';
 import { ApplicantHeader } from './ApplicantHeader';
 import { ConsentStep } from './ConsentStep';
 import { DetailsStep, type DetailsDraft } from './DetailsStep';
@@ -20,10 +21,14 @@ import { PinPromptSheet } from './PinPromptSheet';
 export function ApplicantMode({ lock }: { lock: ApplicantLock }): ReactElement {
   const { step, appraisalId, language } = lock;
   const { t } = useTranslation();
+  const services = useServices();
   const updateSettings = useSettings((settings) => settings.updateSettings);
   const draftRef = useRef<DetailsDraft>(null);
   const [prompt, setPrompt] = useState<{ isDraftUnnamed: boolean } | null>(null);
-  const draftSave = useAction(async () => draftRef.current?.save());
+  const draftSave = useAction(async () => {
+    await draftRef.current?.save();
+    await saveFormDraft(services, null);
+  });
 
   useHardwareBackBlocker();
   useEffect(() => Keyboard.dismiss(), [step]);

@@ -13,6 +13,7 @@ import { getAppraisalDetail, type AppraisalDetail } from '../../appraisals/repos
 import { CustomerFields } from '../../customers/components/CustomerFields';
 import { useCustomerForm } from '../../customers/hooks/useCustomerForm';
 import type { CustomerDetails } from '../../customers/rules/customerForm';
+import { useFormDraft } from '../hooks/useFormDraft';
 import { saveApplicantDetails } from '../repository/applicantRepository';
 import { parseDetailsDraft } from '../rules/detailsDraft';
 import { ApplicantQuote } from './ApplicantQuote';
@@ -45,6 +46,7 @@ function DetailsForm({
   const form = useCustomerForm(customer, 'ledger');
   const { isDirty } = form.formState;
   const saveDetails = useDatabaseWrite(saveApplicantDetails);
+  useFormDraft(form, appraisalId);
 
   useImperativeHandle(draftRef, () => ({
     isUnnamed: () => isDirty && !parseDetailsDraft(form.getValues(), customer, today),

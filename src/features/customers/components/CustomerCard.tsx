@@ -7,12 +7,16 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import type { Customer } from '../../../types/records';
 import { formatDate } from '../../../utils/formatDate';
 import { formatPhone } from '../../../utils/phone';
+import type { Visit } from '../repository/visitRepository';
+import { describeVisit } from '../rules/describeVisit';
 
 export function CustomerCard({
   customer,
+  lastVisit,
   onPress,
 }: {
   customer: Customer;
+  lastVisit?: Visit | null;
   onPress: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +30,7 @@ export function CustomerCard({
       details={[
         kana ?? '',
         [birthDate && formatDate(birthDate, language), formatPhone(phone)].filter(Boolean).join(' · '),
+        lastVisit ? describeVisit(lastVisit, language) : '',
       ]}
       trailing={
         hasStaffWarning ? (

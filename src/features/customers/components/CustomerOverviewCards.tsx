@@ -1,10 +1,10 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../../components/layout/Divider';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Column, Row } from '../../../components/layout/Stack';
 import { Amount } from '../../../components/ui/Amount';
-import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -13,6 +13,8 @@ import { Text } from '../../../components/ui/Text';
 import { LANGUAGE_NAMES } from '../../../constants/languages';
 import type { CustomerOverview } from '../repository/customerRepository';
 import { CustomerSummary } from './CustomerSummary';
+import { DuplicatePrompt } from './DuplicatePrompt';
+import { StaffNoteBanner } from './StaffNoteBanner';
 
 interface CustomerOverviewCardsProps {
   overview: CustomerOverview;
@@ -22,17 +24,16 @@ interface CustomerOverviewCardsProps {
 /** The content above the purchase history. */
 export function CustomerOverviewCards({ overview, onEdit }: CustomerOverviewCardsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { customer, purchaseCount, purchaseTotal } = overview;
   const { name, inputLang, bankAccount, invoiceNumber, staffNote, hasStaffWarning } = customer;
   return (
     <Column gap="md">
-      {(hasStaffWarning || staffNote !== '') && (
-        <Banner
-          tone={hasStaffWarning ? 'warning' : 'info'}
-          title={t(hasStaffWarning ? 'customers.warning' : 'customers.edit.staffNote')}
-          message={staffNote || undefined}
-        />
-      )}
+      <DuplicatePrompt
+        customerId={customer.id}
+        onMerged={(customerId) => navigation.dispatch(StackActions.replace('CustomerDetail', { customerId }))}
+      />
+      {(hasStaffWarning || staffNote !== '') && <StaffNoteBanner customer={customer} />}
       <Card>
         <Row gap="md">
           <IconTile name="person-outline" />

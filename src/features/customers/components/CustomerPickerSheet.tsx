@@ -14,7 +14,8 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useSettings } from '../../../providers/RuntimeContext';
 import { cleanText } from '../../../utils/cleanText';
-import { createCustomer, listCustomers } from '../repository/customerRepository';
+import { createCustomer } from '../repository/customerRepository';
+import { searchSellers } from '../repository/visitRepository';
 import { CustomerCard } from './CustomerCard';
 
 /** Matches a blank query and any part of a phone number, neither of which is a name. */
@@ -33,13 +34,13 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
   // A sheet of full height keeps the search field in position while the number of results changes.
   const windowHeight = useWindowDimensions().height;
   const [query, setQuery] = useState('');
-  const matches = useDatabaseQuery(['customerPicker', query], (db) => listCustomers(db, query, FIRST_PAGE));
+  const matches = useDatabaseQuery(['customerPicker', query], (db) => searchSellers(db, query));
   const addCustomer = useDatabaseWrite(createCustomer);
   const name = cleanText(query);
   const select = useAction(async (customerId?: string) => {
     await onSelect(customerId ?? (await addCustomer({ name, inputLang })));
   }, 'inline');
-  const customers = matches.error ? undefined : matches.data;
+  const sellers = matches.error ? undefined : matches.data;
 
   return (
     <BottomSheet title={t('customerForm.picker.title')} onClose={onClose}>
@@ -55,16 +56,21 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
             onPress={() => select.run()}
           />
         )}
-        {!customers && <QueryFallback query={matches} />}
-        {customers?.map((customer) => (
-          <CustomerCard key={customer.id} customer={customer} onPress={() => select.run(customer.id)} />
+        {!sellers && <QueryFallback query={matches} />}
+        {sellers?.map(({ customer, lastVisit }) => (
+          <CustomerCard
+            key={customer.id}
+            customer={customer}
+            lastVisit={lastVisit}
+            onPress={() => select.run(customer.id)}
+          />
         ))}
-        {customers?.length === 0 && (
+        {sellers?.length === 0 && (
           <Text color="muted" align="center">
             {t(name ? 'customerForm.picker.noResults' : 'customerForm.picker.empty')}
           </Text>
         )}
-        {customers?.length === FIRST_PAGE.limit && <FieldMessage hint={t('customerForm.picker.truncated')} />}
+        {sellers?.length === FIRST_PAGE.limit && <FieldMessage hint={t('customerForm.picker.truncated')} />}
       </Column>
     </BottomSheet>
   );

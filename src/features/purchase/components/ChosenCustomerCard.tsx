@@ -8,20 +8,30 @@ import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { spacing } from '../../../config/theme';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useToday';
 import type { Customer } from '../../../types/records';
 import { CustomerSummary } from '../../customers/components/CustomerSummary';
+import type { Visit } from '../../customers/repository/visitRepository';
+import { describeVisit } from '../../customers/rules/describeVisit';
 import { findMissingFields, isUnderAge } from '../rules/completionChecks';
 
 interface ChosenCustomerCardProps {
   customer: Customer;
+  lastVisit: Visit | null;
   onEdit: () => void;
   onChange: () => unknown;
 }
 
 /** The seller's entries, with whatever would later block completion. */
-export function ChosenCustomerCard({ customer, onEdit, onChange }: ChosenCustomerCardProps): ReactElement {
+export function ChosenCustomerCard({
+  customer,
+  lastVisit,
+  onEdit,
+  onChange,
+}: ChosenCustomerCardProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const today = useToday();
   const missingLabels = findMissingFields(customer).map((field) => t(`terms.field.${field}`));
   return (
@@ -33,6 +43,11 @@ export function ChosenCustomerCard({ customer, onEdit, onChange }: ChosenCustome
         <IconButton icon="swap-horizontal" color="link" label={t('customerStep.change')} onPress={onChange} />
         <IconButton icon="create-outline" color="link" label={t('customerStep.editTitle')} onPress={onEdit} />
       </Row>
+      {lastVisit && (
+        <Text variant="caption" color="muted">
+          {describeVisit(lastVisit, language)}
+        </Text>
+      )}
       <Divider />
       <CustomerSummary customer={customer} />
       {isUnderAge(customer.birthDate, today) && (

@@ -31,6 +31,7 @@ import { isSignature } from '../rules/signatureStrokes';
 import { ConsentSummary } from './ConsentSummary';
 import { ConsentTerms } from './ConsentTerms';
 import { InvoiceDeclarationFields } from './InvoiceDeclarationFields';
+import { SignatureDiscardGuard } from './SignatureDiscardGuard';
 import { SignaturePad } from './SignaturePad';
 
 const SKIP_OPTIONS: { reason: SignatureSkipReason; icon: IconName }[] = [
@@ -137,6 +138,7 @@ export function ConsentForm(props: ConsentFormProps): ReactElement {
         svgRef={svgRef}
         error={isSignatureValidated && !isSigned ? signatureError : null}
       />
+      {canSkip && <SignatureDiscardGuard isSigned={isSigned} />}
       {isSkipSheetOpen && (
         <ActionSheet
           title={t('consent.skipTitle')}

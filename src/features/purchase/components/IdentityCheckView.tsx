@@ -11,6 +11,8 @@ import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import type { Customer } from '../../../types/records';
 import { HandOverButton } from '../../applicant/components/HandOverButton';
 import { updateAppraisal } from '../../appraisals/repository/appraisalRepository';
+import { DuplicatePrompt } from '../../customers/components/DuplicatePrompt';
+import { StaffNoteBanner } from '../../customers/components/StaffNoteBanner';
 import { useVerificationForm } from '../hooks/useVerificationForm';
 import type { CustomerStep } from '../repository/customerStepRepository';
 import { startTransaction } from '../repository/transactionRepository';
@@ -25,10 +27,10 @@ interface IdentityCheckViewProps extends CustomerStep {
 
 /** The Customer step once a customer is chosen: their entries above the identity check. */
 export function IdentityCheckView(props: IdentityCheckViewProps): ReactElement {
-  const { appraisalId, customer, draft, recentVerifiers, onEdit } = props;
+  const { appraisalId, customer, lastVisit, draft, recentVerifiers, onEdit } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useVerificationForm(appraisalId, customer.id, draft);
+  const form = useVerificationForm(appraisalId, customer.id, draft, lastVisit?.docType);
   const saveAppraisal = useDatabaseWrite(updateAppraisal);
   const createTransaction = useDatabaseWrite(startTransaction);
   const detachCustomer = useAction(() => saveAppraisal(appraisalId, { customerId: null }));
@@ -50,7 +52,14 @@ export function IdentityCheckView(props: IdentityCheckViewProps): ReactElement {
         <Button label={t('common.continue')} isLoading={submit.isRunning} onPress={() => submit.run()} />
       }
     >
-      <ChosenCustomerCard customer={customer} onEdit={onEdit} onChange={() => detachCustomer.run()} />
+      {customer.hasStaffWarning && <StaffNoteBanner customer={customer} />}
+      <DuplicatePrompt customerId={customer.id} />
+      <ChosenCustomerCard
+        customer={customer}
+        lastVisit={lastVisit}
+        onEdit={onEdit}
+        onChange={() => detachCustomer.run()}
+      />
       <HandOverButton step="details" appraisalId={appraisalId} language={customer.inputLang} />
       <Card>
         <Column gap="none">

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { DocumentType } from '../../../constants/enums';
 import { useDatabaseWrite } from '../../../hooks/useDatabaseWrite';
 import { useToday } from '../../../hooks/useToday';
 import { useServices } from '../../../providers/RuntimeContext';
@@ -23,6 +24,7 @@ export function useVerificationForm(
   appraisalId: string,
   customerId: string,
   draft: VerificationFields | null,
+  lastDocType: DocumentType | undefined,
 ): VerificationForm {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -30,7 +32,7 @@ export function useVerificationForm(
   const saveDraft = useDatabaseWrite(saveVerificationDraft);
   const form = useForm({
     resolver: zodResolver(createVerificationSchema(useToday())),
-    defaultValues: toVerificationFormValues(draft, clock.now()),
+    defaultValues: toVerificationFormValues(draft, clock.now(), lastDocType),
   });
   const { subscribe } = form;
 

@@ -9,12 +9,22 @@ import {
   findCustomer,
   type CustomerChanges,
 } from '../../customers/repository/customerRepository';
+import {
+  findLastVisit,
+  listRecentSellers,
+  type Seller,
+  type Visit,
+} from '../../customers/repository/visitRepository';
 
 const RECENT_VERIFICATION_COUNT = 50;
 const SUGGESTED_VERIFIER_COUNT = 4;
+const SUGGESTED_SELLER_COUNT = 3;
 
 export interface CustomerStep {
   customer: Customer | null;
+  lastVisit: Visit | null;
+  /** Empty once `customer` is set. */
+  recentSellers: Seller[];
   /** The identity check entered so far. Null when it was entered for another customer. */
   draft: VerificationFields | null;
   /** The staff who last verified a seller, newest first. */
@@ -37,8 +47,11 @@ export async function getCustomerStep(db: Executor, appraisalId: string): Promis
     .from(verificationDrafts)
     .where(eq(verificationDrafts.appraisalId, appraisalId))
     .get();
+  const customer = await findCustomer(db, customerId);
   return {
-    customer: await findCustomer(db, customerId),
+    customer,
+    lastVisit: customer && (await findLastVisit(db, customer.id)),
+    recentSellers: customer ? [] : await listRecentSellers(db, SUGGESTED_SELLER_COUNT),
     draft: draft?.customerId === customerId ? draft.fields : null,
     recentVerifiers: await listRecentVerifiers(db),
   };

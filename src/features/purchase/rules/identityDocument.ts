@@ -41,10 +41,11 @@ export function toVerificationFields(values: VerificationFormValues): Verificati
 export function toVerificationFormValues(
   draft: VerificationFields | null,
   now: Date,
+  defaultDocType: DocumentType = 'driver_license',
 ): VerificationFormValues {
   return {
     method: 'in_person_document',
-    docType: 'driver_license',
+    docType: defaultDocType,
     verifiedBy: '',
     verifiedAt: now.toISOString(),
     ...draft,

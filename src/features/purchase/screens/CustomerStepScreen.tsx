@@ -17,14 +17,17 @@ export function CustomerStepScreen({ route }: ScreenProps<'CustomerStep'>): Reac
     return <PendingScreen title={t('customerStep.title')} step="customer" query={query} />;
   }
 
-  const { customer } = query.data;
+  const { customer, recentSellers } = query.data;
   const openEditor = (): void => setIsEditing(true);
   if (isEditing) {
     return (
       <CustomerEditorView appraisalId={appraisalId} customer={customer} onClose={() => setIsEditing(false)} />
     );
   }
-  if (!customer) return <CustomerChoiceView appraisalId={appraisalId} onCreate={openEditor} />;
+  if (!customer)
+    return (
+      <CustomerChoiceView appraisalId={appraisalId} recentSellers={recentSellers} onCreate={openEditor} />
+    );
   return (
     <IdentityCheckView
       {...query.data}
