@@ -61,12 +61,18 @@ async function seedShopWithReturningSeller(context: WriteContext): Promise<void>
   });
 }
 
+async function seedShopWithPurchasedSerialNumber(context: WriteContext): Promise<void> {
+  await seedShop(context);
+  await seedPurchase(context, { lines: [{ unitPrice: 1800 }, { unitPrice: 3000, serialNumber: '7K0412' }] });
+}
+
 const SCENARIOS: Record<string, (context: WriteContext) => Promise<void>> = {
   demo: seedDemoShop,
   emptyShop: seedShop,
   freeLimit: seedShopAtFreeLimit,
   incompleteSeller: seedShopWithIncompleteSeller,
   preciousMetals: seedShopWithPreciousMetals,
+  purchasedSerialNumber: seedShopWithPurchasedSerialNumber,
   reissuedPurchase: seedShopWithReissuedPurchase,
   returningSeller: seedShopWithReturningSeller,
   unregisteredDevice: seedUnregisteredDevice,

@@ -6,6 +6,8 @@ import type { LedgerEntry } from '../../../types/records';
 import { normalizeSearchText } from '../../../utils/searchText';
 
 const SUGGESTION_COUNT = 3;
+/** Ends the index scan early for a term that most names contain. */
+const CANDIDATE_NAME_COUNT = 1000;
 /** Bounds the table reads for an item that the shop buys every day. */
 const RANGE_ENTRY_COUNT = 500;
 
@@ -37,17 +39,23 @@ function listRecentPurchases(db: Executor, foldedName: string, limit: number): P
 export async function listItemSuggestions(db: Executor, query: string): Promise<ItemSuggestion[]> {
   const isMatch = matchSearchText(nameSearchText, query);
   if (!isMatch) return [];
-  const matches = await db
-    .select({ foldedName: nameSearchText })
+  const candidates = db
+    .select({ foldedName: nameSearchText, lastCompletedAt: max(completedAt).as('last_completed_at') })
     .from(ledgerEntries)
     .where(and(isMatch, eq(voided, false)))
     .groupBy(nameSearchText)
-    .orderBy(desc(eq(nameSearchText, normalizeSearchText(query))), desc(max(completedAt)))
+    .limit(CANDIDATE_NAME_COUNT)
+    .as('candidates');
+  const matches = await db
+    .select({ foldedName: candidates.foldedName })
+    .from(candidates)
+    .orderBy(desc(candidates.lastCompletedAt))
     .limit(SUGGESTION_COUNT);
+  const foldedNames = new Set([normalizeSearchText(query), ...matches.map(({ foldedName }) => foldedName)]);
   const purchases = await Promise.all(
-    matches.map(({ foldedName }) => listRecentPurchases(db, foldedName, 1)),
+    [...foldedNames].map((foldedName) => listRecentPurchases(db, foldedName, 1)),
   );
-  return purchases.flat();
+  return purchases.flat().slice(0, SUGGESTION_COUNT);
 }
 
 /** Returns unit prices. The range covers the newest `RANGE_ENTRY_COUNT` entries. */
