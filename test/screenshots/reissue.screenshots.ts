@@ -7,7 +7,7 @@ captureScreens('void and reissue', async (app) => {
   await getText(t('transactionDetail.reissue.start')).waitFor();
   await capture('reissue-start');
   await press(t('transactionDetail.reissue.start'));
-  await getText(t('editor.title')).waitFor();
+  await getText(t('editor.issueQuote')).waitFor();
   await press(t('common.back'));
   await getText(t('transactionDetail.reissue.resume')).waitFor();
   await capture('reissue-resume');

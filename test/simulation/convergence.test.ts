@@ -37,4 +37,12 @@ describe.each(seeds)('seed %i', (seed) => {
 
     expect(result.copies[0].records.purchases.map(withoutVoid)).toEqual(expectedPurchases);
   });
+
+  test('every replacement refers to a voided purchase', () => {
+    const { purchases } = result.copies[0].records;
+    const voidedIds = purchases.filter((purchase) => purchase.void).map(({ id }) => id);
+    const replacedIds = purchases.flatMap((purchase) => purchase.replacesTransactionId ?? []);
+
+    expect(voidedIds).toEqual(expect.arrayContaining(replacedIds));
+  });
 });

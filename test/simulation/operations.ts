@@ -1,20 +1,11 @@
 /** What staff do at the counter. An operation that the app refuses throws `AppError`, as it would on screen. */
-import { eq, isNull, sql } from 'drizzle-orm';
-import { SAMPLE_LINE, seedAppraisal, seedCustomer, seedPurchase } from '../../dev/sampleData/builders';
-import { getPurchase, writeVoid } from '../../src/db/purchases';
-import { assertParent } from '../../src/db/installation';
-import {
-  appraisals,
-  customers,
-  disposals,
-  itemLines,
-  ledgerEntries,
-  transactions,
-} from '../../src/db/schema';
+import { eq } from 'drizzle-orm';
+import { SAMPLE_LINE, seedAppraisal, seedCustomer } from '../../dev/sampleData/builders';
+import { customers, disposals, itemLines } from '../../src/db/schema';
 import {
   changeAppraisalStatus,
   deleteAppraisal,
-  issueQuote,
+  getAppraisalDetail,
   updateAppraisal,
 } from '../../src/features/appraisals/repository/appraisalRepository';
 import { addLine, removeLine, updateLine } from '../../src/features/appraisals/repository/lineRepository';
@@ -24,46 +15,18 @@ import { mergeCustomer } from '../../src/features/customers/repository/duplicate
 import { addCorrection } from '../../src/features/ledger/repository/correctionRepository';
 import { recordDisposal, voidDisposal } from '../../src/features/ledger/repository/disposalRepository';
 import { getSellerFields } from '../../src/features/ledger/rules/disposalRules';
-import { completePurchase } from '../../src/features/purchase/repository/completionRepository';
-import {
-  getUnfinishedPurchase,
-  recordConsent,
-  startTransaction,
-} from '../../src/features/purchase/repository/transactionRepository';
 import { toLineContent } from '../../src/features/purchase/rules/completionChecks';
-import { buildConsentText } from '../../src/features/purchase/rules/consentText';
 import { updateShop } from '../../src/features/settings/repository/shopRepository';
 import type { WriteContext } from '../../src/db/database';
-import type { Purchase } from '../../src/types/purchase';
-import { AppError } from '../../src/utils/AppError';
-import type { Random } from './random';
+import type { ItemLine } from '../../src/types/records';
+import { PURCHASE_OPERATIONS } from './purchaseOperations';
+import { selectAppraisal, selectLedgerEntry, selectRecord } from './selectRecord';
+import type { Operation } from './types';
 
-/** Choosing among the newest few records makes the devices edit the same ones. */
-const CANDIDATE_COUNT = 3;
-
-/** Returns the purchase that it completed, if any. */
-type Operation = (context: WriteContext, random: Random) => Promise<Purchase | void>;
-
-async function selectRecord(
-  { db }: WriteContext,
-  random: Random,
-  table,
-  condition = isNull(table.deletedAt),
-): Promise<any> {
-  const rows = await db
-    .select()
-    .from(table)
-    .where(condition)
-    .orderBy(sql`rowid DESC`)
-    .limit(CANDIDATE_COUNT);
-  if (rows.length === 0) throw new AppError('No record matches the condition', 'errors.recordNotFound');
-  return random.selectElement(rows);
+async function findNextLineId({ db }: WriteContext, { id, appraisalId }: ItemLine) {
+  const { lines } = await getAppraisalDetail(db, appraisalId);
+  return lines[lines.findIndex((line) => line.id === id) + 1]?.id ?? null;
 }
-
-const selectAppraisal = (context, random) =>
-  selectRecord(context, random, appraisals, sql`deleted_at IS NULL AND NOT has_purchase`);
-
-const selectLedgerEntry = (context, random) => selectRecord(context, random, ledgerEntries, sql`TRUE`);
 
 export const OPERATIONS: Record<string, Operation> = {
   async createCustomer(context, random) {
@@ -112,50 +75,23 @@ export const OPERATIONS: Record<string, Operation> = {
     const { id, appraisalId } = await selectRecord(context, random, itemLines);
     await removeLine(context, appraisalId, id);
   },
-  async takeConsent(context, random) {
-    const { id } = await selectAppraisal(context, random);
-    await issueQuote(context, id);
-    const verifiedAt = context.now.toISOString();
-    await startTransaction(context, id, {
-      method: 'in_person_document',
-      docType: 'my_number',
-      docNumberLast4: null,
-      verifiedBy: '佐藤',
-      verifiedAt,
-    });
-    const { customer, activeLines } = await getUnfinishedPurchase(context.db, id);
-    const consent = {
-      customerId: customer.id,
-      lines: activeLines.map(toLineContent),
-      text: buildConsentText('ja', {}),
-      invoiceNumber: null,
-    };
-    await recordConsent(context, id, consent, { skipReason: 'verbal' });
+  async toggleWithdrawal(context, random) {
+    const { id, appraisalId, withdrawn } = await selectRecord(context, random, itemLines);
+    await updateLine(context, appraisalId, id, { withdrawn: !withdrawn });
   },
-  async completeConsentedPurchase(context, random) {
-    const { appraisalId } = await selectRecord(
-      context,
-      random,
-      transactions,
-      eq(transactions.status, 'consented'),
-    );
-    return getPurchase(
-      context.db,
-      await completePurchase(context, appraisalId, { paymentMethod: 'cash', bankAccount: null }),
-    );
+  async duplicateLine(context, random) {
+    const line = await selectRecord(context, random, itemLines);
+    const fields = { ...toLineContent(line), serialNumber: '', photoUris: [], withdrawn: false };
+    await addLine(context, line.appraisalId, fields, await findNextLineId(context, line));
   },
-  async completeNewPurchase(context, random) {
-    const customerId = (await selectRecord(context, random, customers)).id;
-    return getPurchase(context.db, await seedPurchase(context, { customerId }));
+  async undoLineRemoval(context, random) {
+    const line = await selectRecord(context, random, itemLines);
+    const { appraisalId, photoUris, withdrawn } = line;
+    const nextLineId = await findNextLineId(context, line);
+    await removeLine(context, appraisalId, line.id);
+    await addLine(context, appraisalId, { ...toLineContent(line), photoUris, withdrawn }, nextLineId);
   },
-  async voidPurchase(context, random) {
-    await assertParent(context.db);
-    await writeVoid(
-      context,
-      (await selectRecord(context, random, transactions, eq(transactions.status, 'completed'))).id,
-      'Wrong price',
-    );
-  },
+  ...PURCHASE_OPERATIONS,
   async recordDisposal(context, random) {
     const entry = await selectLedgerEntry(context, random);
     await recordDisposal(context, entry.id, {
