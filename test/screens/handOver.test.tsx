@@ -11,7 +11,8 @@ test('the first hand-over sets a PIN, then locks in the default applicant langua
   await typeText('New PIN', STAFF_PIN);
   await typeText('Repeat the PIN', STAFF_PIN);
 
-  expect(await screen.findByRole('heading', { name: 'お客様情報' })).toBeOnTheScreen();
+  await screen.findByLabelText('氏名');
+  expect(screen.getByRole('heading', { name: 'お客様情報' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });
 
