@@ -55,6 +55,7 @@ captureScreens('devices of a child', async (child) => {
     await child.getText(t('join.progress.paused')).waitFor();
     await capture('devices-join-paused');
     await child.setFaults({ failingSqlPattern: '' });
+    await press(t('common.retry'));
     await openDevices(child);
     await capture('devices-child');
   } finally {
