@@ -71,6 +71,15 @@ test('using the existing customer updates it and erases the duplicate', async ()
   expect(await database.reader.select().from(appraisals)).toMatchObject([{ customerId: existing?.id }]);
 });
 
+test('using the existing customer keeps the identity check entered so far', async () => {
+  const label = 'Last 4 characters of the ID number';
+  await launchCustomerStep({}, seedCustomer);
+  await typeText(label, '4821');
+  await press('Use existing customer');
+  await waitFor(() => expect(screen.queryByText('Use existing?')).not.toBeOnTheScreen());
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('4821');
+});
+
 test('a namesake stays a separate customer', async () => {
   const { database } = await launchCustomerStep({}, seedCustomer);
   await press('This is someone else');

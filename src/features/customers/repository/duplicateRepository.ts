@@ -1,7 +1,7 @@
 import { and, asc, eq, isNull, lte, ne } from 'drizzle-orm';
 import type { Language } from '../../../constants/languages';
 import type { Executor, WriteContext } from '../../../db/database';
-import { appraisals, customers, transactions } from '../../../db/schema';
+import { appraisals, customers, transactions, verificationDrafts } from '../../../db/schema';
 import { writeRecord } from '../../../db/writeRecord';
 import type { Customer } from '../../../types/records';
 import { AppError } from '../../../utils/AppError';
@@ -37,7 +37,10 @@ export async function listMatchingCustomers(db: Executor, customerId: string): P
   return candidates.filter(({ name, deletedAt }) => !deletedAt && normalizeSearchText(name) === foldedName);
 }
 
-/** Moves the details and open appraisals of `duplicateId` to `existingId`, and erases the duplicate. */
+/**
+ * Moves the details, open appraisals and verification drafts of `duplicateId` to `existingId`,
+ * and erases the duplicate.
+ */
 export async function mergeCustomer(
   context: WriteContext,
   duplicateId: string,
@@ -52,6 +55,10 @@ export async function mergeCustomer(
       'errors.recordDeleted',
     );
   }
+  await context.db
+    .update(verificationDrafts)
+    .set({ customerId: existingId })
+    .where(eq(verificationDrafts.customerId, duplicateId));
   await deleteCustomer(context, duplicateId);
   await updateCustomer(context, existingId, getMergedFields(duplicate, existing, defaultLanguage));
   const openAppraisals = await context.db
