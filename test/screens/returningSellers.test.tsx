@@ -100,6 +100,17 @@ test('a match added from the Customers tab opens the existing customer', async (
   expect(await screen.findByText('1 purchase')).toBeOnTheScreen();
 });
 
+test('a returning seller’s own form shows no staff note', async () => {
+  await launchLocked({
+    async seed(context) {
+      return seedAppraisal(context, { customerId: await seedCustomer(context, WARNING), isQuoted: true });
+    },
+  });
+  await screen.findByDisplayValue(/山田/);
+  expect(screen.queryByText(WARNING.staffNote)).not.toBeOnTheScreen();
+  expect(screen.queryByDisplayValue(WARNING.staffNote)).not.toBeOnTheScreen();
+});
+
 test('a match typed by the seller is offered to staff only', async () => {
   await launchLocked({
     async seed(context) {
