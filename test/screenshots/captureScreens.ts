@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { LANGUAGES } from '../../src/constants/languages';
 import { createPreviewApp, LOCALES, type PreviewApp } from '../support/previewApp';
+import { findLayoutDefects } from './layoutDefects';
 
 const VIEWPORT_HEIGHTS: Record<string, number> = { 320: 640, 390: 844, 820: 1180 };
 const SETTLE_DELAY_MS = 400;
@@ -33,6 +34,7 @@ export function captureScreens(title: string, visit: (app: PreviewApp & Camera) 
             async capture(name) {
               await page.waitForTimeout(SETTLE_DELAY_MS);
               await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+              expect.soft(await findLayoutDefects(page), name).toEqual([]);
             },
             capturePdf(name, pdf) {
               execFileSync('pdftoppm', ['-png', '-r', '80', '-', `${outputDirectory}/${name}`], {
