@@ -13,9 +13,11 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   language?: Language;
+  /** Shrinks the padding to a minimum, and takes a share of the row's free width instead. */
+  isStretched?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, language }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected, icon, language, isStretched }: ChipProps): ReactElement {
   const color = isSelected ? 'onPrimary' : 'secondary';
   return (
     <Touchable
@@ -23,9 +25,9 @@ export function Chip({ label, onPress, isSelected, icon, language }: ChipProps):
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} language={language} style={styles.label}>
           {label}
@@ -50,6 +52,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedChip: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

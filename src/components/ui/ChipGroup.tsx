@@ -16,6 +16,8 @@ export interface ChipGroupProps<Value> {
   onChange: (value: Value) => unknown;
   /** Scrolls in one row to the screen's edges, as list filters do, instead of wrapping. */
   isScrollable?: boolean;
+  /** Fits the chips to the row's width, so that they wrap only when their labels do not fit. */
+  isStretched?: boolean;
   /** Further chips after the options. */
   children?: ReactNode;
 }
@@ -26,13 +28,14 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
       key={value}
       label={label}
       language={language}
+      isStretched={props.isStretched}
       isSelected={value === props.value}
       onPress={() => props.onChange(value)}
     />
   ));
   if (!props.isScrollable) {
     return (
-      <View role="radiogroup" style={styles.wrapping}>
+      <View role="radiogroup" style={[styles.wrapping, props.isStretched && styles.stretched]}>
         {chips}
         {props.children}
       </View>
@@ -55,6 +58,7 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
 
 const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stretched: { columnGap: spacing.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

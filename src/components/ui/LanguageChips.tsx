@@ -4,6 +4,6 @@ import { ChipGroup, type ChipGroupProps } from './ChipGroup';
 
 const OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language], language }));
 
-export function LanguageChips(props: Omit<ChipGroupProps<Language>, 'options'>): ReactElement {
-  return <ChipGroup {...props} options={OPTIONS} />;
+export function LanguageChips(props: Pick<ChipGroupProps<Language>, 'value' | 'onChange'>): ReactElement {
+  return <ChipGroup {...props} options={OPTIONS} isStretched />;
 }

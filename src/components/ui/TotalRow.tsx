@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LineContent } from '../../types/purchase';
 import { calculateTotal, countItems } from '../../utils/totals';
 import { Row } from '../layout/Stack';
@@ -16,11 +17,13 @@ interface TotalRowProps {
 export function TotalRow({ lines, testID }: TotalRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row justify="space-between" gap="none" isWrapping>
-      <Text variant="small" color="secondary">
+    <Row justify="flex-end" gap="none" isWrapping>
+      <Text variant="small" color="secondary" style={styles.label}>
         {`${t('common.total')} · ${t('common.itemCount', { count: countItems(lines) })}`}
       </Text>
       <Amount variant="largeAmount" value={calculateTotal(lines)} testID={testID} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexGrow: 1 } });

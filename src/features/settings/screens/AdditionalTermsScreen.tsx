@@ -64,7 +64,7 @@ function TermsEditor({ shop }: { shop: Shop }): ReactElement {
       <Text variant="small" color="secondary">
         {t('additionalTerms.introduction')}
       </Text>
-      <LanguageChips value={language} onChange={setLanguage} isScrollable />
+      <LanguageChips value={language} onChange={setLanguage} />
       <FormProvider {...form}>
         <FormTextField
           key={language}
