@@ -5,6 +5,8 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
+from config.garbage_collection import configure_garbage_collection
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 
 http_application = get_asgi_application()
@@ -19,3 +21,5 @@ websocket_routes: list[Any] = [
 ]
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_routes)})
+
+configure_garbage_collection()

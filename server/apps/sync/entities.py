@@ -1,12 +1,13 @@
 """Converts between the changes of the protocol and the rows of each entity's model."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Collection, Container, Mapping
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
 from typing import Any, NamedTuple
 from uuid import UUID
 
+import pgbulk
 from django.db.models import DateField, DateTimeField, Q, QuerySet, UUIDField
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
@@ -64,6 +65,11 @@ class Entity:
         """Returns the records that match `condition`, by sequence number."""
         return {row["sequence"]: self.build_change(row) for row in self.filter_rows(condition).values()}
 
+    def read_records(self, ids: Collection[str]) -> dict[str, ChangeData]:
+        """Returns the records that exist among `ids`, by id."""
+        changes = self.read_changes(Q(id__in=ids)) if ids else {}
+        return {change["id"]: change for change in changes.values()}
+
     def build_change(self, row: Mapping[str, Any]) -> ChangeData:
         fields: dict[str, Any] = {}
         for name, key, is_verification, formatter in self.columns:
@@ -91,13 +97,14 @@ class Entity:
             **values,
         )
 
-    def save_rows(self, rows: list[models.Record]) -> None:
-        self.model._default_manager.bulk_create(
-            rows,
-            update_conflicts=self.is_editable,
-            unique_fields=["id"],
-            update_fields=[field.name for field in self.model._meta.fields if not field.primary_key],
-        )
+    def save_rows(self, rows: list[models.Record], stored_ids: Container[str]) -> None:
+        """Updates the rows whose id is in `stored_ids`, and inserts the others."""
+        queryset = self.model._default_manager.all()
+        if new_rows := [row for row in rows if str(row.id) not in stored_ids]:
+            # COPY avoids the escaping of JSON into array literals, which is half the cost of `bulk_create`.
+            pgbulk.copy(queryset, new_rows)
+        if stored_rows := [row for row in rows if str(row.id) in stored_ids]:
+            pgbulk.update(queryset, stored_rows)
 
 
 # In dependency order. A push is applied in this order, so a void never precedes its purchase.

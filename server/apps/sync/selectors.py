@@ -1,7 +1,8 @@
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, Value
 
 from apps.sync.constants import MAX_PAGE_BYTE_COUNT, MAX_PAGE_CHANGE_COUNT
 from apps.sync.cursors import INITIAL_CURSOR, format_cursor
@@ -15,7 +16,14 @@ class Page:
     changes: list[ChangeData]
     cursor: str
     has_more: bool
+    # An upper bound, for the progress display: it includes superseded rows and the device's own.
     remaining_count: int
+
+
+class RowSummary(NamedTuple):
+    sequence: int
+    byte_count: int
+    entity_name: str
 
 
 def get_page(*, device_id: UUID, after_sequence: int) -> Page:
@@ -31,49 +39,46 @@ def get_page(*, device_id: UUID, after_sequence: int) -> Page:
     unsent = Q(sequence__gt=after_sequence, sequence__lte=commit.last_sequence) & ~Q(
         source_device_id=device_id
     )
-    sizes = list_row_sizes(unsent) if after_sequence < commit.last_sequence else []
-    sequences = select_page_sequences(sizes)
-    has_more = len(sequences) < len(sizes)
-    page_end = sequences[-1] if has_more else commit.last_sequence
+    summaries = list_row_summaries(unsent) if after_sequence < commit.last_sequence else []
+    page_rows = select_page_rows(summaries)
+    has_more = len(page_rows) < len(summaries)
+    page_end = page_rows[-1].sequence if has_more else commit.last_sequence
     return Page(
-        changes=list_changes(unsent & Q(sequence__lte=page_end)) if sequences else [],
+        changes=list_changes({row.entity_name for row in page_rows}, unsent & Q(sequence__lte=page_end)),
         cursor=format_cursor(sequence=page_end, commit=commit),
         has_more=has_more,
-        remaining_count=count_rows(unsent & Q(sequence__gt=page_end)) if has_more else 0,
+        remaining_count=commit.last_sequence - page_end,
     )
 
 
-def list_row_sizes(condition: Q) -> list[tuple[int, int]]:
-    """Returns `(sequence, byte_count)` of the first matching rows: at most one more than a page holds."""
+def list_row_summaries(condition: Q) -> list[RowSummary]:
+    """Summarizes the first rows that match `condition`: at most one more than a page holds."""
     limit = MAX_PAGE_CHANGE_COUNT + 1
     first_query, *other_queries = (
-        entity.filter_rows(condition).order_by("sequence").values_list("sequence", "byte_count")[:limit]
-        for entity in ENTITIES.values()
+        entity.filter_rows(condition)
+        .order_by("sequence")
+        .values_list("sequence", "byte_count", Value(name))[:limit]
+        for name, entity in ENTITIES.items()
     )
-    return list(first_query.union(*other_queries, all=True).order_by("sequence")[:limit])
+    rows = first_query.union(*other_queries, all=True).order_by("sequence")[:limit]
+    return [RowSummary(*row) for row in rows]
 
 
-def select_page_sequences(sizes: list[tuple[int, int]]) -> list[int]:
+def select_page_rows(summaries: list[RowSummary]) -> list[RowSummary]:
     """Returns the longest prefix within the page limits, and always the first row."""
-    sequences: list[int] = []
     page_byte_count = 0
-    for sequence, byte_count in sizes[:MAX_PAGE_CHANGE_COUNT]:
-        page_byte_count += byte_count
-        if sequences and page_byte_count > MAX_PAGE_BYTE_COUNT:
-            break
-        sequences.append(sequence)
-    return sequences
+    for index, summary in enumerate(summaries):
+        page_byte_count += summary.byte_count
+        if index == MAX_PAGE_CHANGE_COUNT or (index > 0 and page_byte_count > MAX_PAGE_BYTE_COUNT):
+            return summaries[:index]
+    return summaries
 
 
-def list_changes(condition: Q) -> list[ChangeData]:
+def list_changes(entity_names: set[str], condition: Q) -> list[ChangeData]:
     changes: dict[int, ChangeData] = {}
-    for entity in ENTITIES.values():
-        changes |= entity.read_changes(condition)
+    for name in entity_names:
+        changes |= ENTITIES[name].read_changes(condition)
     return [changes[sequence] for sequence in sorted(changes)]
-
-
-def count_rows(condition: Q) -> int:
-    return sum(entity.filter_rows(condition).count() for entity in ENTITIES.values())
 
 
 def count_free_plan_appraisals() -> int:

@@ -10,6 +10,7 @@ from apps.core.errors import ApiError, error_responses
 from apps.core.fields import format_instant
 from apps.devices.authentication import get_request_device
 from apps.sync.constants import MAX_PUSH_CHANGE_COUNT
+from apps.sync.renderers import PageRenderer
 from apps.sync.schemas.protocol import EntitlementCount, SyncEnvelope, SyncRequest, SyncResponse
 from apps.sync.selectors import count_free_plan_appraisals
 from apps.sync.services.exchange import exchange_changes
@@ -32,6 +33,8 @@ def validate_envelope(body: object) -> None:
 
 
 class SyncView(APIView):
+    renderer_classes = [PageRenderer]
+
     @extend_schema(
         operation_id="sync",
         request=SyncRequest,

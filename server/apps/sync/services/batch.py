@@ -1,8 +1,6 @@
 import re
 from typing import NamedTuple
 
-from django.db.models import Q
-
 from apps.sync.entities import ENTITIES
 from apps.sync.merge import merge_changes
 from apps.sync.schemas.base import UUID_PATTERN
@@ -25,10 +23,7 @@ def read_stored_records(changes: list[ChangeData]) -> ChangeIndex:
         if change["entity"] in ids and ID_PATTERN.fullmatch(change["id"]):
             ids[change["entity"]].add(change["id"])
     ids["purchase"] |= ids["void"]
-    return {
-        name: {record["id"]: record for record in entity.read_changes(Q(id__in=ids[name])).values()}
-        for name, entity in ENTITIES.items()
-    }
+    return {name: entity.read_records(ids[name]) for name, entity in ENTITIES.items()}
 
 
 class Batch:

@@ -17,13 +17,16 @@ def recreate_customers(*, batch: Batch) -> None:
     live_ids = Customer.objects.filter(id__in=stored_ids, deleted_at=None).values_list("id", flat=True)
     absent_ids = stored_ids - {str(customer_id) for customer_id in live_ids}
 
-    stored_tombstones = ENTITIES["customer"].read_changes(Q(id__in=absent_ids)).values()
+    stored_tombstones = ENTITIES["customer"].read_records(absent_ids)
+    batch.stored["customer"] |= stored_tombstones
     tombstones = {
         customer["id"]: customer
-        for customer in (*stored_tombstones, *pending_customers.values())
+        for customer in (*stored_tombstones.values(), *pending_customers.values())
         if customer["fields"]["deletedAt"] is not None
     }
     absent_ids |= tombstones.keys()
+    if not absent_ids:
+        return
 
     stored_purchases = ENTITIES["purchase"].read_changes(Q(customer_id__in=absent_ids)).values()
     purchases = sorted(

@@ -44,7 +44,7 @@ def save_batch(*, batch: Batch, counter: SequenceCounter, device_id: UUID) -> No
             entity.build_row(change, next(sequences), device_id if is_as_pushed else None)
             for change, is_as_pushed in batch.writes[name].values()
         ]
-        entity.save_rows(rows)
+        entity.save_rows(rows, stored_ids=batch.stored[name])
         counter.last_sequence += len(rows)
     counter.save()
     Commit.objects.create(last_sequence=counter.last_sequence)
