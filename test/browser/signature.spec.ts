@@ -7,7 +7,7 @@ test.use({ hasTouch: true, locale: 'en-US' });
 async function openConsentStep(page: Page) {
   const app = createPreviewApp(page);
   await app.open('demo');
-  await app.getText('Awaiting consent').click();
+  await app.getText('Consent due').click();
   await page.getByTestId('signature-pad').scrollIntoViewIfNeeded();
   return app;
 }

@@ -18,6 +18,9 @@ captureScreens('appraisal list and ledger', async ({ open, press, typeText, getC
 captureScreens('empty and failed lists', async ({ open, press, setFaults, getText, capture, t }) => {
   await open('emptyShop');
   await capture('appraisals-empty');
+  await press(t('terms.appraisalStatus.declined'), 'radio');
+  await getText(t('appraisals.emptyFilter.title')).waitFor();
+  await capture('appraisals-empty-filter');
   await press(t('common.tabs.ledger'), 'tab');
   await capture('ledger-empty');
   await setFaults({ failingSqlPattern: 'ledger_entries' });
@@ -26,8 +29,9 @@ captureScreens('empty and failed lists', async ({ open, press, setFaults, getTex
   await capture('ledger-error');
 });
 
-captureScreens('free limit', async ({ open, press, capture, t }) => {
+captureScreens('free limit', async ({ open, press, getText, capture, t }) => {
   await open('freeLimit');
+  await getText('10/10').waitFor();
   await capture('appraisals-limit');
   await press(t('appraisals.new'));
   await capture('paywall');

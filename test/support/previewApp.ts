@@ -33,7 +33,11 @@ export function createPreviewApp(page: Page, language: Language = 'en') {
       await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
     },
     press: (name: string | RegExp, role?: 'button' | 'radio' | 'tab') => getControl(name, role).click(),
-    typeText: (label: string | RegExp, text: string) => getField(label).fill(text),
+    async typeText(label: string | RegExp, text: string) {
+      // A formatted field replaces its value on focus, which would discard the selection that `fill` makes.
+      await getField(label).focus();
+      await getField(label).fill(text);
+    },
     async selectOption(label: string, optionLabel: string) {
       await getField(label).click();
       await page.getByTestId(optionLabel).click();

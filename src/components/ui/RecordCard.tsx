@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '../../config/theme';
+import type { Language } from '../../constants/languages';
 import { Column, Row } from '../layout/Stack';
 import { Card, type SecondaryAction } from './Card';
 import type { IconName } from './Icon';
@@ -14,6 +15,7 @@ interface RecordCardProps {
   icon: IconName;
   iconTone?: Tone;
   title: string;
+  titleLanguage?: Language;
   details: string[];
   /** An amount and a badge, or a chevron. */
   trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function RecordCard({
   icon,
   iconTone,
   title,
+  titleLanguage,
   details,
   trailing,
   onPress,
@@ -37,7 +40,7 @@ export function RecordCard({
       <Row gap="md">
         {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconTile name={icon} tone={iconTone} />}
         <Column gap="none" isFlexible>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" language={titleLanguage} numberOfLines={2}>
             {title}
           </Text>
           {details.filter(Boolean).map((detail, index) => (

@@ -19,7 +19,7 @@ export const completion = defineMessages({
     preciousMetals: {
       title: 'Precious metals for cash',
       notice:
-        'Watches and jewellery exceed {{threshold}} in cash. Keep the purpose of the deal and the time of the identity check for 7 years.',
+        'Watches and jewelry exceed {{threshold}} in cash. Keep the purpose of the deal and the time of the identity check for 7 years.',
       purpose: 'Purpose of the deal',
       purposePlaceholder: 'Choose below or type',
       purposeRequired: 'Ask the seller for the purpose of the deal',
@@ -53,7 +53,7 @@ export const completion = defineMessages({
     title: '買取の完了',
     submit: '買取を完了する',
     items: '買取品',
-    serialNumber: 'シリアル番号 {{serialNumber}}',
+    serialNumber: '製造番号 {{serialNumber}}',
     payment: {
       cash: '店頭でお支払いします',
       transfer: 'お客様の口座へ振り込みます',
@@ -146,7 +146,7 @@ export const completion = defineMessages({
   vi: {
     title: 'Hoàn tất thu mua',
     submit: 'Hoàn tất',
-    items: 'Sản phẩm',
+    items: 'Món hàng',
     serialNumber: 'Số sê-ri {{serialNumber}}',
     payment: {
       cash: 'Trả cho người bán tại quầy',
@@ -184,7 +184,7 @@ export const completion = defineMessages({
     },
     menu: {
       title: 'Giao dịch này',
-      changeItems: 'Đổi sản phẩm',
+      changeItems: 'Đổi món hàng',
       cancel: 'Hủy thu mua',
       cancelTitle: 'Hủy giao dịch thu mua này?',
       cancelMessage: 'Thông tin xác minh và xác nhận đồng ý sẽ bị xóa. Báo giá và khách hàng vẫn được giữ.',

@@ -60,7 +60,7 @@ export const consent = defineMessages({
     termsTitle: '同意事项',
     invoice: {
       question: '是否已登记为合格发票开具方？',
-      hint: '指日本的合格发票（Invoice）制度。个人卖家通常未登记。',
+      hint: '指日本的合格发票（Invoice）制度。个人卖方通常未登记。',
       no: '否',
       yes: '是',
       numberHint: 'T加13位数字',
@@ -73,7 +73,7 @@ export const consent = defineMessages({
       placeholder: '请用手指在此签名',
       clear: '重签',
       required: '请在框内签名',
-      requiredOrSkip: '请让卖家签名，或跳过签名',
+      requiredOrSkip: '请让卖方签名，或跳过签名',
     },
     confirm: '同意并继续',
     skip: '跳过签名',

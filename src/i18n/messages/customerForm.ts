@@ -15,7 +15,7 @@ export const customerForm = defineMessages({
     month: 'Month',
     day: 'Day',
     yearPlaceholder: '1980 or S55',
-    occupationPlaceholder: 'Choose below, or type',
+    occupationPlaceholder: 'Choose below or type',
     required: {
       name: 'Enter a name',
       birthDate: 'Enter the date of birth',
@@ -92,7 +92,7 @@ export const customerForm = defineMessages({
     notEntered: 'Chưa nhập',
     picker: {
       title: 'Chọn khách hàng',
-      search: 'Tên, kana hoặc số điện thoại',
+      search: 'Tên, kana, điện thoại',
       create: 'Thêm “{{name}}” làm khách hàng mới',
       empty: 'Chưa có khách hàng. Nhập tên để thêm người đầu tiên.',
       noResults: 'Không có khách hàng nào phù hợp.',

@@ -124,7 +124,7 @@ export const customerStep = defineMessages({
     otherSellers: '其他客户',
     discardSignature: {
       title: '放弃签名？',
-      message: '签名尚未保存，卖家需要重新签名。',
+      message: '签名尚未保存，卖方需要重新签名。',
     },
   },
   vi: {

@@ -135,7 +135,7 @@ export const editor = defineMessages({
     increase: '增加数量',
     decrease: '减少数量',
     taxExempt: '非课税',
-    note: '员工备注',
+    note: '店员备注',
     noteHint: '不会显示在单据上',
     attachCustomer: '关联客户',
     detachCustomer: '取消关联客户',

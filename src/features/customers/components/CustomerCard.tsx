@@ -27,6 +27,7 @@ export function CustomerCard({
       icon="person-outline"
       iconTone={hasStaffWarning ? 'warning' : undefined}
       title={name}
+      titleLanguage={customer.inputLang}
       details={[
         kana ?? '',
         [birthDate && formatDate(birthDate, language), formatPhone(phone)].filter(Boolean).join(' · '),

@@ -35,6 +35,7 @@ export function CustomerFields<Values extends CustomerFormValues, Output>({
           name="address"
           nextName="occupation"
           label={t('terms.field.address')}
+          language="ja"
           autoComplete="off"
           multiline
         />

@@ -38,7 +38,7 @@ export function CustomerOverviewCards({ overview, onEdit }: CustomerOverviewCard
         <Row gap="md">
           <IconTile name="person-outline" />
           <Column isFlexible>
-            <Text variant="header" color="title">
+            <Text variant="header" color="title" language={inputLang}>
               {name}
             </Text>
           </Column>

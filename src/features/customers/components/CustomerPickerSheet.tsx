@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FieldMessage } from '../../../components/forms/Field';
 import { Column } from '../../../components/layout/Stack';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
+import { IconTile } from '../../../components/ui/IconTile';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Text } from '../../../components/ui/Text';
+import { spacing } from '../../../config/theme';
 import { FIRST_PAGE } from '../../../db/paging';
 import { useAction } from '../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
@@ -47,10 +49,18 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
       <SearchField label={t('customerForm.picker.search')} value={query} onChangeText={setQuery} />
       <FieldMessage error={select.errorMessage} />
       <Column style={{ minHeight: windowHeight }}>
+        {sellers?.length === 0 && (
+          <Column align="center" gap="md" style={styles.placeholder}>
+            <IconTile name={name ? 'search-outline' : 'people-outline'} tone="neutral" size={64} />
+            <Text color="muted" align="center">
+              {t(name ? 'customerForm.picker.noResults' : 'customerForm.picker.empty')}
+            </Text>
+          </Column>
+        )}
         {!PHONE_QUERY_PATTERN.test(name.normalize('NFKC')) && (
           <Button
             label={t('customerForm.picker.create', { name })}
-            variant="link"
+            variant={sellers?.length === 0 ? 'primary' : 'link'}
             icon="person-add-outline"
             isCompact
             onPress={() => select.run()}
@@ -65,13 +75,10 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
             onPress={() => select.run(customer.id)}
           />
         ))}
-        {sellers?.length === 0 && (
-          <Text color="muted" align="center">
-            {t(name ? 'customerForm.picker.noResults' : 'customerForm.picker.empty')}
-          </Text>
-        )}
         {sellers?.length === FIRST_PAGE.limit && <FieldMessage hint={t('customerForm.picker.truncated')} />}
       </Column>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { paddingVertical: spacing.lg } });

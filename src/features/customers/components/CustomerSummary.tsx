@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/layout/Stack';
 import { LabeledValue } from '../../../components/ui/LabeledValue';
+import type { Language } from '../../../constants/languages';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useToday';
 import type { CustomerSnapshot } from '../../../types/purchase';
@@ -11,10 +12,16 @@ import { formatOccupation } from '../../../utils/occupation';
 import { formatPhone } from '../../../utils/phone';
 import { describeBirthDate } from '../rules/describeBirthDate';
 
-function LedgerValue({ label, value }: { label: string; value: string | null }): ReactElement {
+interface LedgerValueProps {
+  label: string;
+  value: string | null;
+  language?: Language;
+}
+
+function LedgerValue({ label, value, language }: LedgerValueProps): ReactElement {
   const { t } = useTranslation();
   if (!value) return <LabeledValue label={label} value={t('customerForm.notEntered')} color="error" />;
-  return <LabeledValue label={label} value={value} />;
+  return <LabeledValue label={label} value={value} language={language} />;
 }
 
 /** A customer's details without the name. A snapshot shows the age at its purchase. */
@@ -31,7 +38,7 @@ export function CustomerSummary({ customer }: { customer: Customer | CustomerSna
     <Column>
       {kana ? <LabeledValue label={t('terms.field.kana')} value={kana} language="ja" /> : null}
       <LedgerValue label={t('terms.field.birthDate')} value={birthDateText} />
-      <LedgerValue label={t('terms.field.address')} value={address} />
+      <LedgerValue label={t('terms.field.address')} value={address} language="ja" />
       <LedgerValue label={t('terms.field.occupation')} value={formatOccupation(occupation, t)} />
       {phone ? <LabeledValue label={t('terms.field.phone')} value={formatPhone(phone)} /> : null}
     </Column>

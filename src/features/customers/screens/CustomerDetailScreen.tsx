@@ -49,7 +49,7 @@ export function CustomerDetailScreen({ navigation, route }: ScreenProps<'Custome
       <PagedList
         query={purchases}
         header={<CustomerOverviewCards overview={overview.data} onEdit={openEditor} />}
-        renderRow={(purchase) => <PurchaseCard purchase={purchase} />}
+        renderRow={(purchase) => <PurchaseCard purchase={purchase} isCustomerHidden />}
         emptyState={<Text color="muted">{t('customers.detail.noPurchases')}</Text>}
       />
     </Screen>

@@ -37,7 +37,7 @@ export function ChosenCustomerCard({
   return (
     <Card>
       <Row gap="none" style={styles.header}>
-        <Text variant="header" color="title" style={styles.name}>
+        <Text variant="header" color="title" language={customer.inputLang} style={styles.name}>
           {customer.name}
         </Text>
         <IconButton icon="swap-horizontal" color="link" label={t('customerStep.change')} onPress={onChange} />

@@ -5,32 +5,42 @@ import { Amount } from '../../../components/ui/Amount';
 import { Badge } from '../../../components/ui/Badge';
 import { RecordCard } from '../../../components/ui/RecordCard';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { formatDateTime } from '../../../utils/formatDate';
-import { toJapanTime } from '../../../utils/japanTime';
+import { formatDate, formatDateTime } from '../../../utils/formatDate';
+import { toJapanDate, toJapanTime } from '../../../utils/japanTime';
 import type { PurchaseListItem } from '../repository/historyRepository';
 
 interface PurchaseCardProps {
   purchase: PurchaseListItem;
   /** Omits the date, for a list that is grouped by day. */
   isDateHidden?: boolean;
+  /** Uses the date as the title, for a list of one customer's purchases. */
+  isCustomerHidden?: boolean;
   /** Replaces the default navigation to the detail. */
   onPress?: () => unknown;
 }
 
 /** A completed or voided purchase, which opens its detail. */
-export function PurchaseCard({ purchase, isDateHidden, onPress }: PurchaseCardProps): ReactElement {
+export function PurchaseCard({
+  purchase,
+  isDateHidden,
+  isCustomerHidden,
+  onPress,
+}: PurchaseCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const isVoided = purchase.status === 'voided';
-  const time = isDateHidden
-    ? toJapanTime(purchase.completedAt)
-    : formatDateTime(purchase.completedAt, language);
+  const time =
+    isDateHidden || isCustomerHidden
+      ? toJapanTime(purchase.completedAt)
+      : formatDateTime(purchase.completedAt, language);
   return (
     <RecordCard
       icon={purchase.paymentMethod === 'cash' ? 'cash-outline' : 'business-outline'}
       iconTone={isVoided ? 'neutral' : 'success'}
-      title={purchase.customerName}
+      title={
+        isCustomerHidden ? formatDate(toJapanDate(purchase.completedAt), language) : purchase.customerName
+      }
       details={[`${time} · ${t('common.itemCount', { count: purchase.itemCount })}`, purchase.number]}
       trailing={
         <>

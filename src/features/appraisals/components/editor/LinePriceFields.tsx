@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SwitchField } from '../../../../components/forms/SwitchField';
-import { Field } from '../../../../components/forms/Field';
+import { Field, FieldMessage } from '../../../../components/forms/Field';
 import { TextField } from '../../../../components/forms/TextField';
-import { Row } from '../../../../components/layout/Stack';
+import { Column, Row } from '../../../../components/layout/Stack';
 import { ChipGroup } from '../../../../components/ui/ChipGroup';
 import { CONDITIONS } from '../../../../constants/enums';
 import { useLanguage } from '../../../../hooks/useLanguage';
@@ -19,21 +19,36 @@ export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { updateLine } = useEditorActions();
-  const unitPrice = useEditorInput(line, 'unitPrice');
+  const { error, ...unitPrice } = useEditorInput(line, 'unitPrice');
+  const [isPriceFocused, setIsPriceFocused] = useState(false);
+  const isPriceFormatted = !isPriceFocused && !line.typed.unitPrice?.error && line.values.unitPrice > 0;
   return (
     <>
-      <Row gap="md" align="flex-start" isWrapping>
-        <QuantityStepper line={line} containerStyle={styles.quantity} />
-        <TextField
-          {...unitPrice}
-          label={t('terms.field.unitPrice')}
-          placeholder={formatYen(0, language)}
-          inputMode="numeric"
-          returnKeyType="done"
-          containerStyle={styles.price}
-          style={styles.priceInput}
-        />
-      </Row>
+      <Column gap="xs">
+        <Row gap="md" align="flex-start" isWrapping>
+          <QuantityStepper line={line} containerStyle={styles.quantity} />
+          <TextField
+            value={isPriceFormatted ? formatYen(line.values.unitPrice, language) : unitPrice.value}
+            isInvalid={Boolean(error)}
+            onChangeText={unitPrice.onChangeText}
+            onFocus={() => {
+              setIsPriceFocused(true);
+              unitPrice.onFocus();
+            }}
+            onBlur={() => {
+              setIsPriceFocused(false);
+              unitPrice.onBlur();
+            }}
+            label={t('terms.field.unitPrice')}
+            placeholder={formatYen(0, language)}
+            inputMode="numeric"
+            returnKeyType="done"
+            containerStyle={styles.price}
+            style={styles.priceInput}
+          />
+        </Row>
+        <FieldMessage error={error} />
+      </Column>
       <LastPriceButton
         itemName={line.values.name}
         onSelect={(price) => unitPrice.onChangeText(String(price))}
