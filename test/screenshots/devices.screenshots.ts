@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import {
   createPreviewPhone,
   openChildJoin,
@@ -8,6 +9,21 @@ import {
 } from '../support/pairing';
 import { startShopServer } from '../support/shopServer';
 import { captureScreens } from './captureScreens';
+
+const PAST_CODE_EXPIRY_MS = 11 * 60_000;
+
+/** Reports more records after the first sync page, and holds later requests until the returned function runs. */
+async function pauseAfterFirstSyncPage(page: Page) {
+  let requestCount = 0;
+  let resumeSync = () => {};
+  const resumed = new Promise<void>((resolve) => (resumeSync = resolve));
+  await page.route('**/sync', async (route) => {
+    if (requestCount++ > 0) return resumed.then(() => route.continue());
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), hasMore: true, remainingCount: 4 } });
+  });
+  return resumeSync;
+}
 
 captureScreens('devices of a parent', async (parent) => {
   const { page, open, press, getText, capture, language, t } = parent;
@@ -27,6 +43,10 @@ captureScreens('devices of a parent', async (parent) => {
     await press(t('devices.remove.label', { name: 'Counter 2' }));
     await capture('devices-remove');
     await press(t('common.cancel'));
+    await page.clock.setSystemTime(Date.now() + PAST_CODE_EXPIRY_MS);
+    await getText(t('devices.code.expired')).scrollIntoViewIfNeeded();
+    await capture('devices-code-expired');
+    await page.clock.setSystemTime(Date.now());
   } finally {
     await child.page.context().close();
     await server.stop();
@@ -55,9 +75,17 @@ captureScreens('devices of a child', async (child) => {
     await child.getText(t('join.progress.paused')).waitFor();
     await capture('devices-join-paused');
     await child.setFaults({ failingSqlPattern: '' });
+    const resumeSync = await pauseAfterFirstSyncPage(page);
     await press(t('common.retry'));
+    await page.getByRole('progressbar', { name: /\d/ }).waitFor();
+    await capture('devices-join-progress');
+    resumeSync();
+    await child.getControl(t('sync.status.synced')).waitFor();
+    await capture('sync-synced');
     await openDevices(child);
     await capture('devices-child');
+    await child.getText(t('devices.syncStatus')).click();
+    await capture('sync-synced-status');
   } finally {
     await parent.page.context().close();
     await server.stop();

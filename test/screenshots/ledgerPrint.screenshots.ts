@@ -1,3 +1,4 @@
+import { receiveSharedPdf } from '../support/pdf';
 import type { PreviewApp } from '../support/previewApp';
 import { captureScreens } from './captureScreens';
 
@@ -12,6 +13,7 @@ captureScreens('ledger printing', async (app) => {
   await press(t('common.print'));
   await app.page.locator('iframe').waitFor();
   await capture('ledger-print');
+  app.capturePdf('ledger-pdf', await receiveSharedPdf(app.page, () => press(t('ledgerPrint.sharePdf'))));
   await setFaults({ isPrinterFailing: true });
   await press(t('ledgerPrint.sharePdf'));
   await capture('ledger-print-failed');

@@ -22,6 +22,11 @@ captureScreens('sync failures', async ({ open, page, press, getText, capture, t 
   await capture('sync-unreachable-transactions');
   await press(t('transactions.export'));
   await capture('sync-export-warning');
+  await press(t('common.back'));
+  await press(t('common.tabs.settings'), 'tab');
+  await press(t('feed.title.related'));
+  await getText(t('feed.offline')).waitFor();
+  await capture('feed-offline');
 });
 
 captureScreens('sync in progress', async ({ open, page, press, capture, t }) => {
