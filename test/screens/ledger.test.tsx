@@ -34,7 +34,8 @@ test('an entry shows every statutory field under its day', async () => {
     'Navy silk',
     'Clothing · 3 items',
     '¥7,500',
-    '山田 花子 · Company employee · Age 41',
+    '山田 花子',
+    'Company employee · Age 41',
     '東京都杉並区高円寺南0-4-5',
     'In person · Driver’s license',
   ];

@@ -40,7 +40,8 @@ test('a partial sale shows its buyer, and the next one defaults to the remaining
   await typeText('Age', '２２');
   await press('Save');
 
-  expect(await screen.findByText('Sato Ken · Student · Age 22')).toBeOnTheScreen();
+  expect(await screen.findByText('Sato Ken')).toBeOnTheScreen();
+  expect(screen.getByText('Student · Age 22')).toBeOnTheScreen();
   await press('Record sale or return');
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('1');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');

@@ -60,7 +60,7 @@ export const backup = defineMessages({
   },
   ja: {
     title: 'バックアップ',
-    never: 'この端末ではまだバックアップしていません',
+    never: 'この端末ではまだ作成していません',
     last: '最終バックアップ：{{date}}',
     heading: '記録の控えを残しましょう',
     contents: 'すべての記録・署名・写真を、暗号化した1つのファイルに保存します。',
@@ -145,7 +145,7 @@ export const backup = defineMessages({
       confirm: '确认密钥',
       show: '显示恢复密钥',
       showHint: '在新手机上恢复时需要',
-      pinPrompt: '请输入员工PIN以查看恢复密钥。',
+      pinPrompt: '请输入店员PIN码以查看恢复密钥。',
       inputHint: '不区分大小写，空格和连字符可省略',
       invalid: '请输入完整的恢复密钥，并逐字核对',
       mismatch: '与恢复密钥不一致，请核对您的记录',

@@ -65,7 +65,7 @@ export const devices = defineMessages({
     },
     code: {
       title: '子機を追加',
-      hint: '子機で読み取るか、アドレスとコードを入力してください',
+      hint: '子機で読み取るか、アドレスとコードを入力',
       qrLabel: 'ペアリング用QRコード',
       expiresIn: '有効期限まで {{time}}',
       expired: 'コードの有効期限が切れました',
@@ -162,7 +162,7 @@ export const devices = defineMessages({
     },
     code: {
       title: 'Thêm máy phụ',
-      hint: 'Quét mã này trên máy phụ, hoặc nhập địa chỉ và mã',
+      hint: 'Quét bằng máy phụ, hoặc nhập địa chỉ và mã',
       qrLabel: 'Mã QR ghép nối',
       expiresIn: 'Hết hạn sau {{time}}',
       expired: 'Mã này đã hết hạn',

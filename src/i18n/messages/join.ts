@@ -87,7 +87,7 @@ export const join = defineMessages({
       hint: 'アプリを開いたままお待ちください。中断しても続きから再開します。',
       count: '{{doneCount}} / {{totalCount}}件',
       paused: '同期が中断しています',
-      pausedHint: '受信済みの記録はこの端末に保存されています。',
+      pausedHint: '受信した記録は保存されています。',
     },
     pairAgain: '新しいコードを入力',
     startOver: {
@@ -145,7 +145,7 @@ export const join = defineMessages({
   vi: {
     title: {
       child: 'Tham gia cửa hàng',
-      parent: 'Khôi phục từ máy chủ cửa hàng',
+      parent: 'Khôi phục từ máy chủ',
     },
     connectTitle: 'Kết nối máy chủ cửa hàng',
     hint: {

@@ -39,7 +39,7 @@ export const ledger = defineMessages({
     },
     empty: {
       title: 'この月の記録はありません',
-      message: '買取を完了すると、品物ごとに自動で記帳されます。',
+      message: '買取の完了時に自動で記帳されます。',
     },
   },
   'zh-Hans': {

@@ -115,7 +115,7 @@ export const settings = defineMessages({
     },
     interfaceLanguage: {
       label: '界面语言',
-      hint: '员工在本机上看到的界面语言。',
+      hint: '店员在本机上看到的界面语言。',
     },
     documentLanguage: {
       hint: '新报价单、明细单和同意书的默认语言。已完成交易的单据不受影响。',
@@ -129,7 +129,7 @@ export const settings = defineMessages({
       notSet: '未设置',
       change: '已设置 · 点按可更改',
       enterCurrent: '请先输入当前 PIN，再设置新的 PIN。',
-      saved: '员工 PIN 已保存',
+      saved: '店员PIN码已保存',
     },
     plan: {
       title: '方案',

@@ -27,7 +27,7 @@ export const transactions = defineMessages({
     export: 'CSV出力',
     search: 'お客様名・取引番号',
     searchScope: 'すべての期間から検索しています',
-    allDates: '全期間',
+    allDates: 'すべての期間',
     chart: '日付別の買取金額：{{values}}',
     empty: {
       title: 'この期間の取引はありません',
@@ -48,8 +48,8 @@ export const transactions = defineMessages({
   'zh-Hans': {
     export: '导出',
     search: '客户姓名或交易编号',
-    searchScope: '正在搜索所有日期',
-    allDates: '所有日期',
+    searchScope: '正在搜索全部日期',
+    allDates: '全部日期',
     chart: '按日期的收购金额：{{values}}',
     empty: {
       title: '此期间没有交易',

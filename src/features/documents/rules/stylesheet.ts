@@ -68,7 +68,7 @@ export function renderStylesheet(orientation: Orientation): Html {
       th.dense { font-weight: 700; vertical-align: middle; }
       .voided td { background: ${paperColors.shade}; }
       .void-mark { align-self: flex-start; padding: 0 2.4rem; border: 0.1rem solid; letter-spacing: 0.2em; }
-      .signature { display: block; object-fit: contain; border-bottom: 0.05rem solid; }
+      .signature { display: block; object-fit: contain; padding-bottom: 0.2rem; border-bottom: 0.05rem solid; }
       .left { text-align: left; }
       .center { text-align: center; }
       .right { text-align: right; }

@@ -14,7 +14,8 @@ import { useConfirm } from '../../../providers/ConfirmProvider';
 import type { Disposal } from '../../../types/records';
 import { formatDate } from '../../../utils/formatDate';
 import { voidDisposal } from '../repository/disposalRepository';
-import { describeCounterparty, joinDetails } from '../rules/describeCounterparty';
+import { joinDetails } from '../rules/describeCounterparty';
+import { CounterpartyValue } from './CounterpartyValue';
 
 export function DisposalCard({ disposal }: { disposal: Disposal }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +33,6 @@ export function DisposalCard({ disposal }: { disposal: Disposal }): ReactElement
     if (isConfirmed) await saveVoid(disposal.id);
   });
   const { kind, voided, counterpartySnapshot } = disposal;
-  const recipient = describeCounterparty(counterpartySnapshot, t);
   return (
     <Card>
       <Row gap="md">
@@ -50,7 +50,7 @@ export function DisposalCard({ disposal }: { disposal: Disposal }): ReactElement
         </Column>
         {voided && <Badge tone="error" label={t('terms.transactionStatus.voided')} />}
       </Row>
-      {recipient !== '' && <LabeledValue label={t('ledgerEntry.recipient')} value={recipient} />}
+      <CounterpartyValue label={t('ledgerEntry.recipient')} counterparty={counterpartySnapshot} />
       {counterpartySnapshot.address !== '' && (
         <LabeledValue label={t('terms.field.address')} value={counterpartySnapshot.address} language="ja" />
       )}

@@ -6,8 +6,9 @@ import { Amount } from '../../../components/ui/Amount';
 import { Badge } from '../../../components/ui/Badge';
 import { LabeledValue } from '../../../components/ui/LabeledValue';
 import { Text } from '../../../components/ui/Text';
-import { describeCounterparty, joinDetails } from '../rules/describeCounterparty';
+import { joinDetails } from '../rules/describeCounterparty';
 import type { DisposableEntry } from '../rules/disposalRules';
+import { CounterpartyValue } from './CounterpartyValue';
 import { DisposalBadge } from './DisposalBadge';
 
 interface LedgerEntryFieldsProps {
@@ -23,23 +24,27 @@ export function LedgerEntryFields({ entry, descriptionLineCount }: LedgerEntryFi
   return (
     <>
       <Column gap="xs">
-        <Row gap="md" align="flex-start">
-          <Column gap="none" isFlexible>
-            <Text variant="bodyStrong" color={entry.voided ? 'muted' : 'text'} language="ja">
-              {entry.name}
-            </Text>
-            <Text variant="caption" color="muted">
-              {joinDetails(
-                t(`terms.category.${entry.category}`),
-                t('common.itemCount', { count: entry.quantity }),
-              )}
-            </Text>
-          </Column>
-          <Column gap="none" align="flex-end">
+        <Column gap="none">
+          <Row gap="md" align="flex-start">
+            <Column isFlexible>
+              <Text variant="bodyStrong" color={entry.voided ? 'muted' : 'text'} language="ja">
+                {entry.name}
+              </Text>
+            </Column>
             <Amount value={entry.price} isVoided={entry.voided} />
+          </Row>
+          <Row gap="md">
+            <Column isFlexible>
+              <Text variant="caption" color="muted">
+                {joinDetails(
+                  t(`terms.category.${entry.category}`),
+                  t('common.itemCount', { count: entry.quantity }),
+                )}
+              </Text>
+            </Column>
             {entry.voided && <Badge label={t('terms.transactionStatus.voided')} tone="error" />}
-          </Column>
-        </Row>
+          </Row>
+        </Column>
         {description !== '' && (
           <Text variant="small" color="secondary" numberOfLines={descriptionLineCount}>
             {description}
@@ -49,10 +54,7 @@ export function LedgerEntryFields({ entry, descriptionLineCount }: LedgerEntryFi
       </Column>
       <Divider />
       <Column gap="xs">
-        <LabeledValue
-          label={t('ledger.counterparty')}
-          value={describeCounterparty(counterpartySnapshot, t)}
-        />
+        <CounterpartyValue label={t('ledger.counterparty')} counterparty={counterpartySnapshot} />
         <LabeledValue label={t('terms.field.address')} value={counterpartySnapshot.address} language="ja" />
         <LabeledValue
           label={t('terms.field.verificationMethod')}

@@ -7,11 +7,7 @@ export function joinDetails(...details: string[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-/** The name, occupation and age, without those that were left blank. */
-export function describeCounterparty({ name, occupation, age }: CounterpartySnapshot, t: TFunction): string {
-  return joinDetails(
-    name,
-    formatOccupation(occupation, t),
-    age === UNKNOWN_AGE ? '' : t('common.age', { age }),
-  );
+/** The occupation and age, without either one that was left blank. */
+export function describeCounterparty({ occupation, age }: CounterpartySnapshot, t: TFunction): string {
+  return joinDetails(formatOccupation(occupation, t), age === UNKNOWN_AGE ? '' : t('common.age', { age }));
 }

@@ -43,17 +43,17 @@ export function HistorySummary({ range, summary, hasFailed, today }: HistorySumm
   const period = elapsedRange ? formatDateRange(elapsedRange, language, today) : t('transactions.allDates');
   return (
     <PanelCard>
-      <Row gap="md" align="flex-end" isWrapping>
-        <Column gap="none" aria-live="polite" style={styles.totals}>
-          <Text variant="caption" color="onPanelMuted">
-            {`${period} · ${t('common.purchaseCount', { count: summary.purchaseCount })}`}
-          </Text>
+      <Column gap="none" aria-live="polite">
+        <Text variant="caption" color="onPanelMuted">
+          {`${period} · ${t('common.purchaseCount', { count: summary.purchaseCount })}`}
+        </Text>
+        <Row gap="md" align="flex-end" isWrapping>
           <Amount value={summary.total} variant="largeAmount" color="onPanel" testID="history-total" />
-        </Column>
-        {elapsedRange && (
-          <PurchaseChart buckets={buildChartBuckets(elapsedRange, summary.dailyTotals)} today={today} />
-        )}
-      </Row>
+          {elapsedRange && (
+            <PurchaseChart buckets={buildChartBuckets(elapsedRange, summary.dailyTotals)} today={today} />
+          )}
+        </Row>
+      </Column>
       <Row gap="none" justify="space-between" isWrapping style={styles.payments}>
         {(['cash', 'transfer'] as const).map((method) => (
           <Text key={method} variant="caption" color="onPanelMuted">
@@ -65,4 +65,4 @@ export function HistorySummary({ range, summary, hasFailed, today }: HistorySumm
   );
 }
 
-const styles = StyleSheet.create({ totals: { flexShrink: 1 }, payments: { columnGap: spacing.md } });
+const styles = StyleSheet.create({ payments: { columnGap: spacing.md } });

@@ -7,7 +7,7 @@ import { formatDateRange } from '../../../utils/dateRange';
 import { formatYen } from '../../../utils/formatYen';
 import type { ChartBucket } from '../rules/chartBuckets';
 
-const CHART_HEIGHT = 48;
+const CHART_HEIGHT = 36;
 const MIN_BAR_HEIGHT = 4;
 
 interface PurchaseChartProps {
