@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, readableWidth, spacing } from '../../config/theme';
+import { FormScrollView } from './FormScrollView';
 
 export interface PageProps {
   header: ReactNode;
@@ -22,13 +23,12 @@ export function Page({ header, children, footer, layout = 'scroll', scrollRef }:
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, readableWidth, spacing } from '../../config/theme';
+import { FormScrollView } from '../layout/FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -41,12 +42,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
             </Text>
             <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
