@@ -1,25 +1,16 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
-import { BACKUP_DIRECTORY, PHOTO_DIRECTORY, PICKED_FILE_PATH } from '../constants/directories';
+import { DATA_PATHS } from '../constants/directories';
 import { SECURE_STORAGE_KEYS } from '../constants/storageKeys';
 import type { Database } from '../db/database';
 import { createInstallation, findInstallation, generateNumberSuffix } from '../db/installation';
 import { openDatabase } from '../db/openDatabase';
 import { removeUncommittedPhotos } from '../features/backup/format/restoreBackup';
+import { removeUnreferencedPhotos } from '../features/photos/repository/photoCleanup';
 import { createSyncEngine } from '../features/sync/engine/createSyncEngine';
 import type { SyncEngine } from '../features/sync/engine/types';
-import type { FilePath, Services } from '../services/types';
+import type { Services } from '../services/types';
 import { loadSettingsStore, type SettingsState } from '../store/settingsStore';
-
-/** The paths that hold records or images. */
-const DATA_PATHS: FilePath[] = [
-  PHOTO_DIRECTORY,
-  BACKUP_DIRECTORY,
-  PICKED_FILE_PATH,
-  'cache/documents',
-  'cache/exports',
-  'cache/feed',
-];
 
 /** Everything that lives from one start of the app to its end. */
 export interface Runtime {
@@ -28,6 +19,8 @@ export interface Runtime {
   queryClient: QueryClient;
   settingsStore: StoreApi<SettingsState>;
   syncEngine: SyncEngine;
+  /** Runs in the background, and never rejects. */
+  photoCleanup: Promise<void>;
 }
 
 async function removeSecrets({ secureStorage }: Services): Promise<void> {
@@ -59,12 +52,21 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   await removeUncommittedPhotos(database, services);
   const syncEngine = await createSyncEngine({ database, services });
   syncEngine.start();
-  return { services, database, settingsStore, syncEngine, queryClient: createQueryClient(database) };
+  // The next start repeats a failed cleanup.
+  const photoCleanup = removeUnreferencedPhotos(database, services).catch(() => undefined);
+  const queryClient = createQueryClient(database);
+  return { services, database, settingsStore, syncEngine, queryClient, photoCleanup };
 }
 
-export async function stopRuntime({ database, queryClient, syncEngine }: Runtime): Promise<void> {
+export async function stopRuntime({
+  database,
+  photoCleanup,
+  queryClient,
+  syncEngine,
+}: Runtime): Promise<void> {
   queryClient.clear();
   await syncEngine.stop();
+  await photoCleanup;
   await database.close();
 }
 

@@ -1,5 +1,6 @@
 import { renameSync } from 'node:fs';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { press, restartApp, typeText } from '../support/app';
 import {
   openListedAppraisal,
@@ -33,6 +34,16 @@ test('the viewer explains a missing file and removes a photo', async () => {
   await press('Remove photo');
 
   await waitFor(async () => expect(await readLines(device)).toMatchObject([{ photoUris: ['a'] }]));
+});
+
+test('a swipe selects the adjacent photo', async () => {
+  await openSeededEditor({ lines: [{ photoUris: ['a', 'b', 'c'] }] });
+  await press('Photo 1');
+  fireEvent.scroll(await screen.findByTestId('photo-pager'), {
+    nativeEvent: { contentOffset: { x: Dimensions.get('window').width, y: 0 } },
+  });
+
+  expect(await screen.findByText('Photo 2 of 3')).toBeOnTheScreen();
 });
 
 test('denied access hides the photos and offers Settings', async () => {

@@ -7,11 +7,13 @@ import { getPhotoPath } from '../../src/features/photos/rules/photoPath';
 import { useStartup } from '../../src/providers/useStartup';
 import { createTestDevice } from '../support/testDevice';
 
-test('erasing removes records, photos and secrets, and restarts before onboarding', async () => {
+test('erasing removes records, photos, cached files and secrets, and restarts before onboarding', async () => {
   const { database, services } = await createTestDevice();
   await database.write(seedShop);
   const hash = await storePhoto(database, services, new Uint8Array([1]));
   await services.secureStorage.setItem('deviceToken', 'token');
+  const cachePaths = ['cache/exports/daily.csv', 'cache/ImagePicker/original.jpg'] as const;
+  for (const path of cachePaths) await services.files.write(path, new Uint8Array([1]));
   await database.close();
   const { result } = renderHook(() => useStartup(services));
   await waitFor(() => expect(result.current.status).toBe('ready'));
@@ -25,5 +27,6 @@ test('erasing removes records, photos and secrets, and restarts before onboardin
     expect(await reader.select().from(shops)).toEqual([]);
   });
   expect(await services.files.exists(getPhotoPath(hash))).toBe(false);
+  for (const path of cachePaths) expect(await services.files.exists(path)).toBe(false);
   expect(await services.secureStorage.getItem('deviceToken')).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { PDF_DIRECTORY } from '../../../constants/directories';
 import { useServices } from '../../../providers/RuntimeContext';
 import type { FilePath } from '../../../services/types';
 import type { PrintableDocument } from '../rules/renderDocument';
@@ -6,7 +7,7 @@ import type { PrintableDocument } from '../rules/renderDocument';
 export function useSharePdf(): (document: PrintableDocument) => Promise<void> {
   const { printer, sharing } = useServices();
   return async ({ fileName, ...job }) => {
-    const path: FilePath = `cache/documents/${fileName}`;
+    const path: FilePath = `${PDF_DIRECTORY}/${fileName}`;
     await printer.writePdf(job, path);
     await sharing.shareFile(path, 'application/pdf');
   };

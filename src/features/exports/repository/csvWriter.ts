@@ -1,3 +1,4 @@
+import { EXPORT_DIRECTORY } from '../../../constants/directories';
 import type { FilePath, FileStorage } from '../../../services/types';
 import { encodeRows, type CsvEncoding, type CsvRow } from '../rules/csv';
 
@@ -16,7 +17,7 @@ export async function writeCsvFile(
   { fileName, encoding, header, batches }: CsvFile,
   onProgress?: (writtenRowCount: number) => void,
 ): Promise<FilePath> {
-  const path: FilePath = `cache/exports/${fileName}`;
+  const path: FilePath = `${EXPORT_DIRECTORY}/${fileName}`;
   let writtenRowCount = 0;
   try {
     await files.write(path, encoding.preamble);

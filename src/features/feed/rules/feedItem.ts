@@ -1,3 +1,4 @@
+import { FEED_IMAGE_DIRECTORY } from '../../../constants/directories';
 import type { FeedItem as ServerFeedItem } from '../../../services/api/types';
 import type { FilePath } from '../../../services/types';
 
@@ -9,7 +10,7 @@ export interface FeedItem extends FeedContent {
 
 /** The system may purge the file. The next refresh downloads it again. */
 export function getImagePath(imageUrl: string): FilePath {
-  return `cache/feed/${imageUrl.replace(/[^\w.-]/g, '_')}`;
+  return `${FEED_IMAGE_DIRECTORY}/${imageUrl.replace(/[^\w.-]/g, '_')}`;
 }
 
 export function countUnread(items: FeedItem[]): number {

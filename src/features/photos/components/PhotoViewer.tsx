@@ -1,33 +1,13 @@
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Row } from '../../../components/layout/Stack';
-import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/layout/Stack';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { colors, spacing } from '../../../config/theme';
-import { usePhotoUri } from '../hooks/usePhotoUri';
-
-function FullPhoto({ hash }: { hash: string }): ReactElement {
-  const { t } = useTranslation();
-  const uri = usePhotoUri(hash);
-  return (
-    <Column isFlexible align="center" justify="center">
-      {uri && <Image source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />}
-      {uri === null && (
-        <>
-          <Icon name="image-outline" size={48} color="onPanelMuted" />
-          <Text color="onPanelMuted" align="center">
-            {t('photos.missing')}
-          </Text>
-        </>
-      )}
-    </Column>
-  );
-}
+import { PhotoPager, type PhotoPagerHandle } from './PhotoPager';
 
 interface PhotoViewerProps {
   hashes: readonly string[];
@@ -45,6 +25,7 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const pagerRef = useRef<PhotoPagerHandle>(null);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const index = Math.min(selectedIndex, hashes.length - 1);
   const hash = hashes[index];
@@ -68,14 +49,14 @@ export function PhotoViewer({
             />
           )}
         </Row>
-        <FullPhoto hash={hash} />
+        <PhotoPager ref={pagerRef} hashes={hashes} index={index} onIndexChange={setSelectedIndex} />
         <Row justify="center" gap="lg" style={styles.bar}>
           <IconButton
             icon="chevron-back"
             color="onPanel"
             label={t('photos.previous')}
             isDisabled={index === 0}
-            onPress={() => setSelectedIndex(index - 1)}
+            onPress={() => pagerRef.current?.selectPage(index - 1)}
           />
           <Text role="heading" variant="label" color="onPanel">
             {t('photos.position', { number: index + 1, total: hashes.length })}
@@ -85,7 +66,7 @@ export function PhotoViewer({
             color="onPanel"
             label={t('photos.next')}
             isDisabled={index === hashes.length - 1}
-            onPress={() => setSelectedIndex(index + 1)}
+            onPress={() => pagerRef.current?.selectPage(index + 1)}
           />
         </Row>
       </View>

@@ -15,6 +15,8 @@ export function Thumbnail({ hash, size = THUMBNAIL_SIZE }: { hash: string; size?
         <Image
           testID="photo-thumbnail"
           source={{ uri }}
+          // The default disk cache would keep a copy after the photo is removed.
+          cachePolicy="memory"
           recyclingKey={hash}
           style={StyleSheet.absoluteFill}
         />
