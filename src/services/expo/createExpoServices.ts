@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { storeBilling } from './billing';
@@ -24,6 +24,8 @@ import { expoSystem } from './system';
 /** Call before the first render. The splash screen then stays until `system.hideSplashScreen`. */
 export function createExpoServices(): Services {
   void preventAutoHideAsync();
+  // Android ignores `userInterfaceStyle` in app.json without expo-system-ui, and would show dark dialogs.
+  Appearance.setColorScheme('light');
   return {
     sqlite: expoSqlite,
     socket: createSocket(),

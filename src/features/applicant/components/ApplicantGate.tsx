@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSettings } from '../../../providers/RuntimeContext';
 import { ApplicantMode } from './ApplicantMode';
 
@@ -18,5 +18,9 @@ export function ApplicantGate({ children }: { children: ReactNode }): ReactEleme
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  hidden: Platform.select<ViewStyle>({
+    // On iOS, `display: 'none'` unmounts the native views, and with them the stack's view controllers.
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });
