@@ -80,6 +80,17 @@ test('using the existing customer keeps the identity check entered so far', asyn
   expect(screen.getByLabelText(label)).toHaveDisplayValue('4821');
 });
 
+test('a merge whose staff notes exceed the limit is refused and keeps both customers', async () => {
+  const { database } = await launchCustomerStep({ staffNote: 'a'.repeat(1000) }, (context) =>
+    seedCustomer(context, { staffNote: 'b'.repeat(1000) }),
+  );
+  await press('Use existing customer');
+
+  expect(await screen.findByText(/staff notes together exceed 2,000 characters/)).toBeOnTheScreen();
+  const rows = await database.reader.select().from(customers);
+  expect(rows.map(({ staffNote }) => staffNote.length)).toEqual([1000, 1000]);
+});
+
 test('a namesake stays a separate customer', async () => {
   const { database } = await launchCustomerStep({}, seedCustomer);
   await press('This is someone else');

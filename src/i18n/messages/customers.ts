@@ -47,6 +47,8 @@ export const customers = defineMessages({
         '{{name}} is already registered with this name and date of birth. The new details will update that customer.',
       merge: 'Use existing customer',
       dismiss: 'This is someone else',
+      notesTooLong:
+        'The two staff notes together exceed 2,000 characters. Shorten one of them and try again.',
     },
   },
   ja: {
@@ -93,6 +95,8 @@ export const customers = defineMessages({
       message: '氏名と生年月日が同じ「{{name}}」様が登録済みです。今回の入力内容で登録情報を更新します。',
       merge: '登録済みのお客様を使う',
       dismiss: '別のお客様です',
+      notesTooLong:
+        '2件のスタッフメモを合わせると2,000文字を超えます。どちらかを短くして、もう一度お試しください。',
     },
   },
   'zh-Hans': {
@@ -118,8 +122,8 @@ export const customers = defineMessages({
       inputLanguage: '输入语言',
       inputLanguageHint: '将手机交给该客户时使用',
       paymentSection: '付款与税务',
-      staffSection: '仅限员工',
-      staffNote: '员工备注',
+      staffSection: '仅限店员',
+      staffNote: '店员备注',
       staffNoteHint: '不会向客户显示，也不会打印',
       warning: '标记为需注意',
       warningHint: '在列表和搜索结果中标出该客户',
@@ -138,6 +142,7 @@ export const customers = defineMessages({
       message: '已有姓名和出生日期相同的客户“{{name}}”。本次填写的信息将更新该客户的资料。',
       merge: '使用现有客户',
       dismiss: '不是同一人',
+      notesTooLong: '两条店员备注合计超过2,000个字符。请缩短其中一条后重试。',
     },
   },
   vi: {
@@ -185,6 +190,7 @@ export const customers = defineMessages({
         '{{name}} đã được đăng ký với cùng họ tên và ngày sinh. Thông tin mới sẽ cập nhật cho khách hàng đó.',
       merge: 'Dùng khách hàng đã có',
       dismiss: 'Đây là người khác',
+      notesTooLong: 'Hai ghi chú nội bộ cộng lại vượt quá 2.000 ký tự. Hãy rút gọn một ghi chú rồi thử lại.',
     },
   },
 });

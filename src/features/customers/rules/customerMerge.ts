@@ -1,17 +1,24 @@
 import type { Language } from '../../../constants/languages';
 import { MAX_LONG_TEXT_LENGTH } from '../../../constants/limits';
 import type { Customer } from '../../../types/records';
+import { AppError } from '../../../utils/AppError';
 import type { CustomerProfile } from './customerProfile';
 
-/** Truncates to the field's limit, without leaving half of a surrogate pair. */
 function joinNotes(notes: string[]): string {
   const text = [...new Set(notes)].filter(Boolean).join('\n');
-  return text.slice(0, MAX_LONG_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '');
+  if (text.length > MAX_LONG_TEXT_LENGTH) {
+    throw new AppError(
+      `Merged staffNote has ${text.length} characters, expected at most ${MAX_LONG_TEXT_LENGTH}`,
+      'customers.duplicate.notesTooLong',
+    );
+  }
+  return text;
 }
 
 /**
  * Each value entered for `duplicate` replaces that of `existing`, and both staff notes are kept.
  * An `inputLang` equal to `defaultLanguage` counts as not entered.
+ * Throws `AppError` when the joined notes exceed `MAX_LONG_TEXT_LENGTH`.
  */
 export function getMergedFields(
   duplicate: Customer,
