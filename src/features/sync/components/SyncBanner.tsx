@@ -39,8 +39,16 @@ export function SyncBanner(): ReactElement | null {
         action: review,
       };
     }
-    if (overview?.problemCount) {
-      const problemTitle = t('sync.problems.count', { count: overview.problemCount });
+    if (overview?.cancellationCount) {
+      return {
+        tone: 'warning',
+        title: t('sync.problems.cancellationCount', { count: overview.cancellationCount }),
+        hint: t('sync.problems.cancellationHint'),
+        action: review,
+      };
+    }
+    if (overview?.refusalCount) {
+      const problemTitle = t('sync.problems.count', { count: overview.refusalCount });
       return { tone: 'warning', title: problemTitle, hint: t('sync.problems.hint'), action: review };
     }
     if (!isClockWrong) return null;

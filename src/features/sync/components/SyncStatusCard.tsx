@@ -11,6 +11,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { formatDateTime } from '../../../utils/formatDate';
+import { formatAddress } from '../../devices/rules/formatPairing';
 import { useStatusPresentation } from '../hooks/useStatusPresentation';
 import { useSyncState } from '../hooks/useSyncEngine';
 import type { SyncOverview } from '../hooks/useSyncOverview';
@@ -22,7 +23,7 @@ export function SyncStatusCard({ overview }: { overview: SyncOverview }): ReactE
   const navigation = useNavigation();
   const { status, isFailure, icon, tone, title, hint, action } = useStatusPresentation();
   const { address, lastSyncedAt, progress } = useSyncState((state) => state);
-  const { pendingCount, problemCount } = overview;
+  const { pendingCount, refusalCount } = overview;
   return (
     <Card>
       <Column align="center" aria-live="polite">
@@ -51,9 +52,9 @@ export function SyncStatusCard({ overview }: { overview: SyncOverview }): ReactE
           />
           <LabeledValue
             label={t('sync.waiting')}
-            value={pendingCount ? t('sync.pendingCount', { count: pendingCount }) : t('sync.nothingWaiting')}
+            value={pendingCount ? t('sync.changeCount', { count: pendingCount }) : t('sync.nothingWaiting')}
           />
-          <LabeledValue label={t('sync.server')} value={address} />
+          <LabeledValue label={t('sync.server')} value={formatAddress(address)} />
           <Button
             label={action.label}
             variant={isFailure ? 'primary' : 'secondary'}
@@ -63,7 +64,7 @@ export function SyncStatusCard({ overview }: { overview: SyncOverview }): ReactE
         </>
       )}
       {status === 'notRegistered' ? (
-        <EraseDeviceButton unsentCount={pendingCount + problemCount} />
+        <EraseDeviceButton unsentCount={pendingCount + refusalCount} />
       ) : (
         <Button
           isCompact

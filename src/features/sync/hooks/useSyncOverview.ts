@@ -4,12 +4,13 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import type { PurchaseListItem } from '../../transactions/repository/historyRepository';
 import { listDuplicatePurchases } from '../repository/conflictRepository';
 import { countPendingChanges } from '../repository/outboxRepository';
-import { countSyncProblems } from '../repository/syncProblemRepository';
+import { countCancellations, countSyncProblems } from '../repository/syncProblemRepository';
 import { useSyncState } from './useSyncEngine';
 
 export interface SyncOverview {
   pendingCount: number;
-  problemCount: number;
+  refusalCount: number;
+  cancellationCount: number;
   /** Empty on a child, which cannot void. */
   duplicateGroups: PurchaseListItem[][];
 }
@@ -18,11 +19,13 @@ export function useSyncOverview(): UseQueryResult<SyncOverview> {
   const isPaired = useSyncState((state) => state.status !== 'unpaired');
   return useDatabaseQuery(['syncOverview', isPaired], async (db): Promise<SyncOverview> => {
     // Without a server the outbox holds every record, so counting it after each commit would be slow.
-    if (!isPaired) return { pendingCount: 0, problemCount: 0, duplicateGroups: [] };
+    if (!isPaired) return { pendingCount: 0, refusalCount: 0, cancellationCount: 0, duplicateGroups: [] };
     const { deviceRole } = await getInstallation(db);
+    const cancellationCount = await countCancellations(db);
     return {
       pendingCount: await countPendingChanges(db),
-      problemCount: await countSyncProblems(db),
+      refusalCount: (await countSyncProblems(db)) - cancellationCount,
+      cancellationCount,
       duplicateGroups: deviceRole === 'parent' ? await listDuplicatePurchases(db) : [],
     };
   });

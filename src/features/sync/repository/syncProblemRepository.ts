@@ -1,9 +1,10 @@
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, count, desc, eq, inArray } from 'drizzle-orm';
 import type { Executor, WriteContext } from '../../../db/database';
 import { markPending } from '../../../db/outbox';
 import type { Page } from '../../../db/paging';
 import { syncProblems } from '../../../db/schema';
 import type { Change } from '../../../services/api/types';
+import { CANCELLATION_CODES } from '../rules/describeProblem';
 import { isEditableEntity, mergeEditableRecords, type EditableChange } from './editableRecordRepository';
 
 export type SyncProblem = typeof syncProblems.$inferSelect;
@@ -21,6 +22,16 @@ export function listSyncProblems(db: Executor, page: Page): Promise<SyncProblem[
 export async function countSyncProblems(db: Executor): Promise<number> {
   const row = await db.select({ problemCount: count() }).from(syncProblems).get();
   return row?.problemCount ?? 0;
+}
+
+/** Counts the problems that report an unfinished purchase cancelled by a change from another device. */
+export async function countCancellations(db: Executor): Promise<number> {
+  const row = await db
+    .select({ cancellationCount: count() })
+    .from(syncProblems)
+    .where(inArray(syncProblems.code, [...CANCELLATION_CODES]))
+    .get();
+  return row?.cancellationCount ?? 0;
 }
 
 export async function addSyncProblem(

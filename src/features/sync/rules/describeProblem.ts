@@ -5,7 +5,7 @@ import { formatDateTime } from '../../../utils/formatDate';
 import { formatYen } from '../../../utils/formatYen';
 
 /** These report an unfinished purchase that was cancelled, not a change that the server refused. */
-const CANCELLATION_CODES = ['purchased_elsewhere', 'deleted_elsewhere'] as const;
+export const CANCELLATION_CODES = ['purchased_elsewhere', 'deleted_elsewhere'] as const;
 
 const TRANSLATED_CODES = [
   'invalid_change',
