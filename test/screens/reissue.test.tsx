@@ -14,6 +14,7 @@ import { completeWithoutSignature, proceedToConsent } from '../support/purchaseF
 
 const START_LABEL = 'Start corrected appraisal';
 const RESUME_LABEL = 'Open corrected appraisal';
+const DUPLICATE_WARNING = 'One purchase was corrected more than once';
 
 async function openPurchase(options: PurchaseOptions = {}, usedCount = 1) {
   let transactionId = '';
@@ -101,4 +102,28 @@ test('the voided purchase and its replacement link to each other', async () => {
   expect(screen.queryByText(/corrected appraisal/)).not.toBeOnTheScreen();
   await press(/T-20270110-002/);
   await screen.findByText('Replaces');
+});
+
+async function launchWithTwoReplacements(secondOptions: PurchaseOptions = {}) {
+  await launchShop(async (context) => {
+    const replacesTransactionId = await seedPurchase(context, { voidReason: 'Wrong price' });
+    await seedPurchase(context, { replacesTransactionId });
+    await seedPurchase(context, { replacesTransactionId, ...secondOptions });
+  });
+  await press('Transactions', 'tab');
+}
+
+test.each([/T-20270110-001/, /T-20270110-002/])('%s warns of two completed replacements', async (number) => {
+  await launchWithTwoReplacements();
+  await press(number);
+
+  expect(await screen.findByText(DUPLICATE_WARNING)).toBeOnTheScreen();
+});
+
+test('voiding one of two replacements removes the warning', async () => {
+  await launchWithTwoReplacements({ voidReason: 'Duplicate' });
+  await press(/T-20270110-002/);
+
+  await screen.findByText('Replaces');
+  expect(screen.queryByText(DUPLICATE_WARNING)).not.toBeOnTheScreen();
 });

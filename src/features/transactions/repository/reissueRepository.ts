@@ -10,11 +10,13 @@ import { addLine } from '../../appraisals/repository/lineRepository';
 import { toLineContent } from '../../purchase/rules/completionChecks';
 import { PURCHASE_LIST_COLUMNS, type PurchaseListItem } from './historyRepository';
 
-export interface ReissueLinks {
+interface ReissueLinks {
   /** The voided purchase that this one replaces. */
   originals: PurchaseListItem[];
   /** Several exist when devices reissued the same purchase while offline. */
   replacements: PurchaseListItem[];
+  /** The other completed purchases that replace the same original. Empty once this one is voided. */
+  duplicates: PurchaseListItem[];
   /** The corrected appraisal, until it is completed or deleted. */
   openAppraisal: AppraisalProgress | null;
 }
@@ -47,11 +49,15 @@ function listReplacements(db: Executor, transactionId: string): Promise<Purchase
 
 export async function getReissueLinks(db: Executor, purchase: Purchase): Promise<ReissueLinks> {
   const originalId = purchase.replacesTransactionId;
+  const siblings = originalId ? await listReplacements(db, originalId) : [];
+  const completedSiblings = siblings.filter(({ status }) => status === 'completed');
+  const isCompleted = completedSiblings.some(({ id }) => id === purchase.id);
   return {
     originals: originalId
       ? await db.select(PURCHASE_LIST_COLUMNS).from(transactions).where(eq(transactions.id, originalId))
       : [],
     replacements: await listReplacements(db, purchase.id),
+    duplicates: isCompleted ? completedSiblings.filter(({ id }) => id !== purchase.id) : [],
     openAppraisal: await findOpenAppraisal(db, purchase.id),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen, Screen } from '../../../components/layout/Screen';
+import { Banner } from '../../../components/ui/Banner';
 import { getPurchase } from '../../../db/purchases';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useIsParent } from '../../../hooks/useDeviceRole';
@@ -30,12 +31,22 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
   });
   if (!query.data || query.error) return <PendingScreen title={t('transactionDetail.title')} query={query} />;
 
-  const { purchase, originals, replacements, openAppraisal } = query.data;
+  const { purchase, originals, replacements, duplicates, openAppraisal } = query.data;
+  const hasDuplicateReissue =
+    duplicates.length > 0 || replacements.filter(({ status }) => status === 'completed').length > 1;
   const isJustCompleted = Boolean(route.params.isJustCompleted) && !purchase.void;
   return (
     <Screen title={t('transactionDetail.title')} footer={isJustCompleted && <NextActions />}>
       <PurchaseOverview purchase={purchase} isJustCompleted={isJustCompleted} />
       {purchase.void && <VoidNotice {...purchase.void} />}
+      {hasDuplicateReissue && (
+        <Banner
+          tone="error"
+          title={t('transactionDetail.reissue.duplicateTitle')}
+          message={t('sync.duplicates.hint')}
+        />
+      )}
+      <LinkedPurchases title={t('transactionDetail.reissue.duplicate')} purchases={duplicates} />
       {purchase.void && replacements.length === 0 && (
         <ReissueCard transactionId={purchase.id} hasOpenAppraisal={openAppraisal !== null} />
       )}
