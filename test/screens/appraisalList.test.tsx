@@ -72,7 +72,7 @@ test('unfinished purchases come first, then the newest appraisal, and purchased 
 
   await expectSequenceNumbers([1, 3, 2]);
   expect(screen.getByRole('heading', { name: 'In progress' })).toBeVisible();
-  expect(screen.getByText('Awaiting consent')).toBeVisible();
+  expect(screen.getByText('Consent due')).toBeVisible();
 });
 
 test('today’s total excludes voided purchases', async () => {
@@ -131,6 +131,17 @@ test('deleting an appraisal does not refund its slot', async () => {
   expect(screen.getByText('1/10 used')).toBeVisible();
 });
 
+test('Edit shows a delete button beside each appraisal', async () => {
+  await launchShop(seedDrafts(2));
+  await press('Edit');
+  await press(/^Delete A-\d{8}-001/);
+  await press('Delete');
+
+  await expectSequenceNumbers([2]);
+  await press('Done');
+  expect(screen.queryByRole('button', { name: /^Delete A-/ })).not.toBeOnTheScreen();
+});
+
 test('the accessibility action asks before deleting', async () => {
   await launchShop(seedDrafts(1));
   fireEvent(await findDraftRow(), 'accessibilityAction', { nativeEvent: { actionName: 'secondary' } });
@@ -154,8 +165,8 @@ test('a purchase started on another device is taken over after a confirmation', 
 
 test.each<[string, string, (context: WriteContext) => Promise<string>]>([
   ['Quoted', 'Step 1 of 4: Quote', (context) => seedAppraisal(context, { isQuoted: true })],
-  ['Awaiting consent', 'Step 3 of 4: Consent', (context) => seedUnfinishedPurchase(context, 'consenting')],
-  ['Awaiting payment', 'Step 4 of 4: Complete', (context) => seedUnfinishedPurchase(context, 'consented')],
+  ['Consent due', 'Step 3 of 4: Consent', (context) => seedUnfinishedPurchase(context, 'consenting')],
+  ['Payment due', 'Step 4 of 4: Complete', (context) => seedUnfinishedPurchase(context, 'consented')],
 ])('a row marked %s opens %s', async (badgeLabel, expectedStep, seed) => {
   await launchShop(seed);
   await press(new RegExp(badgeLabel));

@@ -22,6 +22,7 @@ export const appraisals = defineMessages({
       message: 'Choose another filter, or start a new appraisal.',
     },
     delete: {
+      label: 'Delete {{number}}',
       title: 'Delete this appraisal?',
       message: '{{number}} and its items will be deleted. This can’t be undone.',
       noRefund: 'It still counts toward your free appraisals.',
@@ -55,6 +56,7 @@ export const appraisals = defineMessages({
       message: '絞り込みを変えるか、新しい査定を始めてください。',
     },
     delete: {
+      label: '{{number}} を削除',
       title: 'この査定を削除しますか？',
       message: '{{number}} とその品物を削除します。元には戻せません。',
       noRefund: '削除しても無料枠は戻りません。',
@@ -88,6 +90,7 @@ export const appraisals = defineMessages({
       message: '请选择其他筛选条件，或新建估价。',
     },
     delete: {
+      label: '删除 {{number}}',
       title: '删除这份估价？',
       message: '将删除 {{number}} 及其物品，且无法恢复。',
       noRefund: '删除后不会返还免费次数。',
@@ -120,6 +123,7 @@ export const appraisals = defineMessages({
       message: 'Hãy chọn bộ lọc khác hoặc tạo phiếu định giá mới.',
     },
     delete: {
+      label: 'Xóa {{number}}',
       title: 'Xóa phiếu định giá này?',
       message: '{{number}} và các món hàng trong phiếu sẽ bị xóa. Không thể hoàn tác.',
       noRefund: 'Lượt miễn phí đã dùng sẽ không được hoàn lại.',

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column, Row } from '../../../components/layout/Stack';
 import { Amount } from '../../../components/ui/Amount';
 import { Badge } from '../../../components/ui/Badge';
+import { IconButton } from '../../../components/ui/IconButton';
 import { RecordCard } from '../../../components/ui/RecordCard';
 import type { Tone } from '../../../config/theme';
 import { CATEGORY_ICONS } from '../../../constants/categoryIcons';
@@ -15,6 +17,8 @@ const STATUS_TONES = { draft: 'neutral', quoted: 'info', declined: 'error' } as 
 interface AppraisalListCardProps {
   row: AppraisalListRow;
   today: string;
+  /** Shows a delete button beside a deletable row. */
+  isEditing: boolean;
   onOpen: () => unknown;
   onDelete: () => unknown;
 }
@@ -38,24 +42,41 @@ function describeLines(lines: AppraisalListRow['activeLines'], t: TFunction): st
   return `${itemCount} · ${lines.length > 1 ? t('appraisals.moreItems', { name }) : name}`;
 }
 
-export function AppraisalListCard({ row, today, onOpen, onDelete }: AppraisalListCardProps): ReactElement {
+export function AppraisalListCard({
+  row,
+  today,
+  isEditing,
+  onOpen,
+  onDelete,
+}: AppraisalListCardProps): ReactElement {
   const { t } = useTranslation();
   const [firstLine] = row.activeLines;
+  const isDeletable = row.status !== 'converted';
   return (
-    <RecordCard
-      icon={firstLine ? CATEGORY_ICONS[firstLine.category] : 'pricetag-outline'}
-      title={row.customerName || t('appraisals.noCustomer')}
-      details={[describeLines(row.activeLines, t), row.number]}
-      trailing={
-        <>
-          <Amount value={row.total} />
-          <Badge {...getStatusBadge(row, today, t)} />
-        </>
-      }
-      onPress={onOpen}
-      secondaryAction={
-        row.status === 'converted' ? undefined : { label: t('common.delete'), onActivate: onDelete }
-      }
-    />
+    <Row gap="xs">
+      <Column isFlexible>
+        <RecordCard
+          icon={firstLine ? CATEGORY_ICONS[firstLine.category] : 'pricetag-outline'}
+          title={row.customerName || t('appraisals.noCustomer')}
+          details={[describeLines(row.activeLines, t), row.number]}
+          trailing={
+            <>
+              <Amount value={row.total} />
+              <Badge {...getStatusBadge(row, today, t)} />
+            </>
+          }
+          onPress={onOpen}
+          secondaryAction={isDeletable ? { label: t('common.delete'), onActivate: onDelete } : undefined}
+        />
+      </Column>
+      {isEditing && isDeletable && (
+        <IconButton
+          icon="trash-outline"
+          color="error"
+          label={t('appraisals.delete.label', { number: row.number })}
+          onPress={onDelete}
+        />
+      )}
+    </Row>
   );
 }

@@ -28,6 +28,7 @@ export function AppraisalsScreen(): ReactElement {
   const shop = useShop();
   const [filter, setFilter] = useState<AppraisalFilter>('open');
   const [searchQuery, setSearchQuery] = useState('');
+  const [isEditing, setIsEditing] = useState(false);
   const list = useAppraisalList({ filter, searchQuery });
   const { startAppraisal, openAppraisal, confirmDeletion } = useAppraisalListActions();
   const isSearching = searchQuery.trim() !== '';
@@ -36,17 +37,28 @@ export function AppraisalsScreen(): ReactElement {
 
   function renderRow(row: AppraisalListRow, previousRow: AppraisalListRow | undefined): ReactElement {
     const isInProgress = row.status === 'converted';
-    const isSectionStart = isInProgress !== (previousRow?.status === 'converted');
+    const isSectionStart = !previousRow || isInProgress !== (previousRow.status === 'converted');
     return (
       <>
         {isSectionStart && (
           <SectionTitle
             title={t(isInProgress ? 'terms.appraisalStatus.converted' : 'appraisals.waitingSection')}
+            trailing={
+              !isInProgress && (
+                <Button
+                  isCompact
+                  variant="link"
+                  label={t(isEditing ? 'common.done' : 'common.edit')}
+                  onPress={() => setIsEditing(!isEditing)}
+                />
+              )
+            }
           />
         )}
         <AppraisalListCard
           row={row}
           today={today}
+          isEditing={isEditing}
           onOpen={() => openAppraisal(row)}
           onDelete={() => confirmDeletion(row)}
         />
