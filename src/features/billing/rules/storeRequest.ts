@@ -1,4 +1,5 @@
 import { AppError } from '../../../utils/AppError';
+import { awaitWithTimeout } from '../../../utils/awaitWithTimeout';
 
 export const STORE_TIMEOUT_MS = 10_000;
 /** For requests during which the user may sign in or enter payment details. */
@@ -9,15 +10,9 @@ export async function awaitStoreResponse<Result>(
   request: Promise<Result>,
   timeoutMs = STORE_TIMEOUT_MS,
 ): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error(`No response within ${timeoutMs} ms`)), timeoutMs);
-  });
   try {
-    return await Promise.race([request, timeout]);
+    return await awaitWithTimeout(request, timeoutMs);
   } catch (error) {
     throw new AppError(`Store request failed: ${String(error)}`, 'billing.storeUnreachable');
-  } finally {
-    clearTimeout(timer);
   }
 }
