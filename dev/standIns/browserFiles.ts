@@ -3,7 +3,7 @@ import { throwIfFailing, type Faults } from './faults';
 
 const toEntryName = (path: string): string => encodeURIComponent(path);
 
-export async function getBrowserFile(path: FilePath): Promise<File> {
+async function getBrowserFile(path: FilePath): Promise<File> {
   const root = await navigator.storage.getDirectory();
   return (await root.getFileHandle(toEntryName(path))).getFile();
 }

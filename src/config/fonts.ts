@@ -16,7 +16,7 @@ const FONT_ASSETS = {
   NotoSansJP: { NotoSansJP_400Regular, NotoSansJP_700Bold },
   NotoSansSC: { NotoSansSC_400Regular, NotoSansSC_700Bold },
 };
-export type Typeface = keyof typeof FONT_ASSETS;
+type Typeface = keyof typeof FONT_ASSETS;
 
 const WEIGHT_SUFFIXES = { 400: '400Regular', 600: '600SemiBold', 700: '700Bold', 800: '800ExtraBold' };
 const KANA_PATTERN = /[\u3041-\u30fa\uff66-\uff9f]/;

@@ -4,7 +4,7 @@ import { BottomSheet, waitForSheetDismissal } from '../components/ui/BottomSheet
 import { Button } from '../components/ui/Button';
 import { Text } from '../components/ui/Text';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -6,7 +6,7 @@ import { radius, readableWidth, shadows, spacing } from '../config/theme';
 
 const DURATION_MS = { success: 2500, info: 5000, error: 8000 };
 
-export interface Toast {
+interface Toast {
   tone: keyof typeof DURATION_MS;
   message: string;
 }

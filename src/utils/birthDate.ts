@@ -3,7 +3,7 @@ export interface BirthDateFields {
   month: string;
   day: string;
 }
-export type BirthDateProblem = 'incomplete' | 'ambiguousYear' | 'outsideEra' | 'invalidDate';
+type BirthDateProblem = 'incomplete' | 'ambiguousYear' | 'outsideEra' | 'invalidDate';
 
 interface Era {
   name: string;

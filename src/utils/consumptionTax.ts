@@ -3,7 +3,7 @@ import { calculateTotal } from './totals';
 
 export const CONSUMPTION_TAX_PERCENT = 10;
 
-export interface TaxSplit {
+interface TaxSplit {
   /** Includes `taxAmount`. */
   taxableTotal: number;
   taxAmount: number;

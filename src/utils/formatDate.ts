@@ -14,7 +14,7 @@ const PATTERNS = {
   weekday: { ja: 'M月d日（E）', en: 'EEE, MMM d', 'zh-Hans': 'M月d日 EEE', vi: 'EEEE, dd/MM' },
   month: { ja: 'yyyy年M月', en: 'MMMM yyyy', 'zh-Hans': 'yyyy年M月', vi: "'Tháng' M/yyyy" },
 } satisfies Record<string, Record<Language, string>>;
-export type DateStyle = keyof typeof PATTERNS;
+type DateStyle = keyof typeof PATTERNS;
 
 /** Formats a `YYYY-MM-DD` date, or a `YYYY-MM` month with the `month` style. */
 export function formatDate(date: string, language: Language, style: DateStyle = 'full'): string {

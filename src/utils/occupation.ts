@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { OCCUPATION_PRESETS, type OccupationPreset } from '../constants/enums';
 
-export function isOccupationPreset(occupation: string): occupation is OccupationPreset {
+function isOccupationPreset(occupation: string): occupation is OccupationPreset {
   return (OCCUPATION_PRESETS as readonly string[]).includes(occupation);
 }
 

@@ -7,7 +7,7 @@ import type { LedgerRecord } from '../../src/features/ledger/rules/ledgerRows';
 import type { Disposal } from '../../src/types/records';
 import { createSamplePurchase } from './samplePurchase';
 
-export const JANUARY_CRITERIA: LedgerCriteria = { month: '2027-01', category: 'all', searchQuery: '' };
+const JANUARY_CRITERIA: LedgerCriteria = { month: '2027-01', category: 'all', searchQuery: '' };
 
 export const SAMPLE_DISPOSAL: Disposal = {
   id: 'disposal',

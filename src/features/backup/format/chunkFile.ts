@@ -9,7 +9,7 @@ const PREFIX_LENGTH = 9;
 const COMPLEMENT_OFFSET = 4;
 const TYPE_OFFSET = 8;
 
-export interface ChunkFile {
+interface ChunkFile {
   services: Pick<Services, 'crypto' | 'files'>;
   path: FilePath;
   recoveryKey: string;

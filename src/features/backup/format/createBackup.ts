@@ -20,7 +20,7 @@ interface BackupOptions {
   onProgress: (fraction: number) => void;
 }
 
-export interface BackupResult {
+interface BackupResult {
   path: FilePath;
   /** Photos that were left out because they are not on this device, or are corrupt. */
   missingPhotoCount: number;

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../../providers/RuntimeContext';
 import { useSyncEngine, useSyncState } from '../../sync/hooks/useSyncEngine';
 
-export interface IssuedCode {
+interface IssuedCode {
   code: string;
   /** In server time. */
   issuedAt: string;

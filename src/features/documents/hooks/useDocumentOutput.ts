@@ -7,7 +7,7 @@ import { useSharePdf } from './useSharePdf';
 
 type OutputMethod = 'share' | 'print';
 
-export interface DocumentOutput {
+interface DocumentOutput {
   share: () => Promise<void>;
   print: () => Promise<void>;
   runningMethod: OutputMethod | null;

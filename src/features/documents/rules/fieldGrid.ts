@@ -5,7 +5,7 @@ import { renderParagraphs, type Block, type Paragraph } from './paragraphs';
 const LABEL_WIDTH = 92;
 const CELL_INSET = 2 * CELL_PADDING + RULE_WIDTH;
 
-export interface GridField extends Paragraph {
+interface GridField extends Paragraph {
   label: string;
 }
 

@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 import { getMonthRange, type DateRange } from '../../../utils/japanTime';
 import type { LedgerCriteria } from '../repository/ledgerRepository';
 
-export interface LedgerCounts {
+interface LedgerCounts {
   /** Includes voided entries. */
   entryCount: number;
   voidedCount: number;
 }
 
-export interface MonthSummary extends LedgerCounts {
+interface MonthSummary extends LedgerCounts {
   month: string;
   /** Excludes voided entries. */
   total: number;

@@ -5,7 +5,7 @@ import { AppError } from '../../../utils/AppError';
 import { calculateAge } from '../../../utils/birthDate';
 
 const LEDGER_FIELDS = ['name', 'birthDate', 'address', 'occupation'] as const;
-export type LedgerField = (typeof LEDGER_FIELDS)[number];
+type LedgerField = (typeof LEDGER_FIELDS)[number];
 
 export function findMissingFields(customer: Pick<Customer, LedgerField>): LedgerField[] {
   return LEDGER_FIELDS.filter((field) => !customer[field]);

@@ -5,7 +5,7 @@ import { cleanText } from '../../../utils/cleanText';
 import { longTextSchema } from '../../../utils/fieldSchemas';
 
 type AdditionalTerms = Shop['additionalTerms'];
-export type TermsFormValues = Record<Language, string>;
+type TermsFormValues = Record<Language, string>;
 
 export function listLanguagesWithTerms(terms: AdditionalTerms): Language[] {
   return LANGUAGES.filter((language) => cleanText(terms[language] ?? '') !== '');

@@ -20,7 +20,7 @@ const APPEARANCES: Record<SyncStatus, { icon: IconName; tone: Tone }> = {
   failed: { icon: 'alert-circle-outline', tone: 'error' },
 };
 
-export interface StatusPresentation {
+interface StatusPresentation {
   status: SyncStatus;
   isFailure: boolean;
   icon: IconName;
