@@ -41,14 +41,14 @@ test('three at ¥2,500 total ¥7,500 and are quoted', async () => {
 test('the unit price is formatted except while it is edited', async () => {
   await openSeededEditor();
   const input = screen.getByLabelText('Unit price');
-  expect(input).toHaveDisplayValue('¥2,500');
+  expect(input).toHaveDisplayValue('2,500');
   fireEvent(input, 'focus');
   expect(input).toHaveDisplayValue('2500');
   await typeText('Unit price', '48000');
   await expectTotal('¥144,000');
   fireEvent(input, 'blur');
 
-  expect(input).toHaveDisplayValue('¥48,000');
+  expect(input).toHaveDisplayValue('48,000');
 });
 
 test('a quote asks for a missing item name', async () => {

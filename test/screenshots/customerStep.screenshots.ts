@@ -29,5 +29,6 @@ captureScreens('customer step', async ({ open, press, typeText, getField, getTex
   await typeText(t('customerForm.day'), '15');
   await capture('customer-step-new');
   await press(t('common.save'));
+  await getText(t('customerStep.identity.title')).waitFor();
   await capture('customer-step-warnings');
 });

@@ -93,7 +93,7 @@ export const customerForm = defineMessages({
     picker: {
       title: 'Chọn khách hàng',
       search: 'Tên, kana, điện thoại',
-      create: 'Thêm “{{name}}” làm khách hàng mới',
+      create: 'Thêm khách “{{name}}”',
       empty: 'Chưa có khách hàng. Nhập tên để thêm người đầu tiên.',
       noResults: 'Không có khách hàng nào phù hợp.',
       truncated: 'Chỉ hiện các kết quả mới nhất. Nhập thêm để thu hẹp.',

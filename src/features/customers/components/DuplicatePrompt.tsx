@@ -49,6 +49,7 @@ export function DuplicatePrompt({ customerId, onMerged }: DuplicatePromptProps):
       {existing.hasStaffWarning && <StaffNoteBanner customer={existing} />}
       <Button
         label={t('customers.duplicate.merge')}
+        variant="secondary"
         isLoading={merge.isRunning}
         onPress={() => merge.run(existing.id)}
       />

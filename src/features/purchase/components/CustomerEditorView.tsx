@@ -19,7 +19,7 @@ interface CustomerEditorViewProps {
   appraisalId: string;
   /** Null creates a customer and attaches it to the appraisal. */
   customer: Customer | null;
-  onClose: () => void;
+  onClose: () => Promise<void>;
 }
 
 /** Staff type the seller's details. Back closes this view and stays on the Customer step. */
@@ -39,12 +39,12 @@ export function CustomerEditorView({
     form.handleSubmit(async (details) => {
       if (customer) await saveCustomer(customer.id, details);
       else await addCustomer(appraisalId, { ...details, inputLang });
-      onClose();
+      await onClose();
     }),
   );
 
   usePreventRemove(true, async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!isDirty || (await confirmDiscard())) await onClose();
   });
 
   return (

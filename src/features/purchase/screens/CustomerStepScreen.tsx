@@ -19,10 +19,13 @@ export function CustomerStepScreen({ route }: ScreenProps<'CustomerStep'>): Reac
 
   const { customer, recentSellers } = query.data;
   const openEditor = (): void => setIsEditing(true);
+  const closeEditor = async (): Promise<void> => {
+    // Stale data has no customer yet, and would show the choice view between the two forms.
+    await query.refetch();
+    setIsEditing(false);
+  };
   if (isEditing) {
-    return (
-      <CustomerEditorView appraisalId={appraisalId} customer={customer} onClose={() => setIsEditing(false)} />
-    );
+    return <CustomerEditorView appraisalId={appraisalId} customer={customer} onClose={closeEditor} />;
   }
   if (!customer)
     return (

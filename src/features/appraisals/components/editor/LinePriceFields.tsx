@@ -6,9 +6,10 @@ import { Field, FieldMessage } from '../../../../components/forms/Field';
 import { TextField } from '../../../../components/forms/TextField';
 import { Column, Row } from '../../../../components/layout/Stack';
 import { ChipGroup } from '../../../../components/ui/ChipGroup';
+import { spacing } from '../../../../config/theme';
 import { CONDITIONS } from '../../../../constants/enums';
 import { useLanguage } from '../../../../hooks/useLanguage';
-import { formatYen } from '../../../../utils/formatYen';
+import { formatInteger, formatYen } from '../../../../utils/formatYen';
 import { useEditorActions } from '../../hooks/useEditor';
 import { useEditorInput } from '../../hooks/useEditorInput';
 import type { LineDraft } from '../../rules/appraisalDraft';
@@ -28,7 +29,7 @@ export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
         <Row gap="md" align="flex-start" isWrapping>
           <QuantityStepper line={line} containerStyle={styles.quantity} />
           <TextField
-            value={isPriceFormatted ? formatYen(line.values.unitPrice, language) : unitPrice.value}
+            value={isPriceFormatted ? formatInteger(line.values.unitPrice, language) : unitPrice.value}
             isInvalid={Boolean(error)}
             onChangeText={unitPrice.onChangeText}
             onFocus={() => {
@@ -55,6 +56,7 @@ export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
       />
       <Field label={t('terms.field.condition')}>
         <ChipGroup
+          isStretched
           options={CONDITIONS.map((value) => ({ value, label: t(`terms.condition.${value}`) }))}
           value={line.values.condition}
           onChange={(condition) => updateLine(line.key, () => ({ condition }))}
@@ -70,7 +72,7 @@ export function LinePriceFields({ line }: { line: LineDraft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  quantity: { flexGrow: 1, flexBasis: 144 },
-  price: { flexGrow: 1, flexBasis: 96 },
-  priceInput: { textAlign: 'right' },
+  quantity: { flexGrow: 1, flexBasis: 130 },
+  price: { flexGrow: 2, flexBasis: 110 },
+  priceInput: { paddingLeft: spacing.xs, textAlign: 'right' },
 });
