@@ -48,7 +48,7 @@ export function PurchaseChart({ buckets, today }: PurchaseChartProps): ReactElem
 const styles = StyleSheet.create({
   chart: {
     flexGrow: 1,
-    flexBasis: 84,
+    flexBasis: 64,
     height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
