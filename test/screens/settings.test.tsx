@@ -179,4 +179,6 @@ test('About shows the version and privacy statement, and opens the licenses', as
   expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
   await press('Open-source licenses');
   expect(await screen.findByText(/Montserrat.* Project Authors/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('@expo-google-fonts/montserrat'));
+  expect(await screen.findByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });

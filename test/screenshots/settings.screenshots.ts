@@ -1,6 +1,6 @@
 import { captureScreens } from './captureScreens';
 
-captureScreens('settings', async ({ open, press, typeText, getControl, getField, capture, t }) => {
+captureScreens('settings', async ({ open, press, typeText, getControl, getField, getText, capture, t }) => {
   await open('freeLimit');
   await press(t('common.tabs.settings'), 'tab');
   await capture('settings');
@@ -18,6 +18,9 @@ captureScreens('settings', async ({ open, press, typeText, getControl, getField,
   await capture('settings-about');
   await press(t('settings.licenses.title'));
   await capture('settings-licenses');
+  await getText('@expo-google-fonts/montserrat').click();
+  await capture('settings-license-text');
+  await press(t('common.close'));
   await press(t('common.back'));
   await press(t('common.back'));
 
