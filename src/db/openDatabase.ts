@@ -2,9 +2,11 @@ import type { Services } from '../services/types';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
 
+/** A negative `cache_size` is in KiB. SQLite's default of 2 MB is smaller than the indexes that searches revisit. */
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;
   PRAGMA recursive_triggers = ON;
 `;

@@ -45,6 +45,7 @@ export function buildLedgerEntries(purchase: Purchase): LedgerEntry[] {
       verificationMethod: purchase.verification.method,
       docType: purchase.verification.docType,
       voided: false,
+      disposedQuantity: 0,
       nameSearchText,
       serialSearchText: serialSearchText || null,
       searchText: `${nameSearchText} ${serialSearchText} ${sellerSearchText}`,

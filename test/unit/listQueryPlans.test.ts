@@ -6,6 +6,7 @@ import {
   getDailyTotal,
   listAppraisals,
 } from '../../src/features/appraisals/repository/appraisalListRepository';
+import { findExcessDisposalEntry } from '../../src/features/ledger/repository/disposalRepository';
 import { getLedgerTotal, listLedgerEntries } from '../../src/features/ledger/repository/ledgerRepository';
 import { listDuplicatePurchases } from '../../src/features/sync/repository/conflictRepository';
 import {
@@ -73,14 +74,15 @@ test.each<[string, string, Read]>([
   ['ledger search', 'INDEX ledger_entries_by_date', (db) => listLedgerEntries(db, SEARCH, FIRST_PAGE)],
   [
     'undisposed goods',
-    'INDEX ledger_entries_requiring_disposal',
+    'INDEX ledger_entries_undisposed',
     (db) => listLedgerEntries(db, UNDISPOSED, FIRST_PAGE),
   ],
   [
     'undisposed goods total',
-    'COVERING INDEX ledger_entries_requiring_disposal',
+    'COVERING INDEX ledger_entries_undisposed',
     (db) => getLedgerTotal(db, UNDISPOSED),
   ],
+  ['excess disposal', 'INDEX ledger_entries_with_excess_disposal', findExcessDisposalEntry],
   ['ledger month total', 'COVERING INDEX ledger_entries_by_date', (db) => getLedgerTotal(db, MONTH)],
   ['ledger search total', 'COVERING INDEX ledger_entries_by_date', (db) => getLedgerTotal(db, SEARCH)],
 ])('the %s query uses %s and scans no table', async (_name, expectedIndex, read) => {

@@ -71,12 +71,15 @@ export const idVerifications = sqliteTable('id_verifications', {
   verifiedAt: text().notNull(),
 });
 
-/** Holds literals, since SQLite uses a partial index only when the query repeats its condition. */
-export const REQUIRES_DISPOSAL_RECORD = sql.raw(
-  `(${Object.entries(DISPOSAL_RECORD_THRESHOLDS)
-    .map(([category, threshold]) => `(category = '${category}' AND price >= ${threshold})`)
-    .join(' OR ')})`,
+// These conditions hold literals, since SQLite uses a partial index only when the query repeats its condition.
+const REQUIRES_DISPOSAL_RECORD = Object.entries(DISPOSAL_RECORD_THRESHOLDS)
+  .map(([category, threshold]) => `(category = '${category}' AND price >= ${threshold})`)
+  .join(' OR ');
+/** A non-voided entry that requires a disposal record and has a remaining quantity. */
+export const IS_UNDISPOSED = sql.raw(
+  `(${REQUIRES_DISPOSAL_RECORD}) AND voided = 0 AND disposed_quantity < quantity`,
 );
+export const HAS_EXCESS_DISPOSAL = sql.raw('disposed_quantity > quantity');
 
 export const ledgerEntries = sqliteTable(
   'ledger_entries',
@@ -105,6 +108,8 @@ export const ledgerEntries = sqliteTable(
     nameSearchText: text().notNull(),
     serialSearchText: text(),
     searchText: text().notNull(),
+    /** Maintained by triggers: the quantity that non-voided disposals cover. */
+    disposedQuantity: integer().notNull().default(0),
   },
   (table) => [
     index('ledger_entries_by_date').on(
@@ -117,7 +122,7 @@ export const ledgerEntries = sqliteTable(
       table.price,
       table.searchText,
     ),
-    index('ledger_entries_requiring_disposal')
+    index('ledger_entries_undisposed')
       .on(
         table.date,
         table.completedAt,
@@ -127,9 +132,10 @@ export const ledgerEntries = sqliteTable(
         table.voided,
         table.price,
         table.quantity,
-        table.id,
+        table.disposedQuantity,
       )
-      .where(REQUIRES_DISPOSAL_RECORD),
+      .where(IS_UNDISPOSED),
+    index('ledger_entries_with_excess_disposal').on(table.id).where(HAS_EXCESS_DISPOSAL),
     index('ledger_entries_by_transaction').on(table.transactionId),
     index('ledger_entries_by_name').on(table.nameSearchText, table.voided, table.completedAt),
     index('ledger_entries_by_serial')

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { AppraisalStatus, TransactionStatus } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
 import type { Page } from '../../../db/paging';
 import { appraisals, customers, itemLines, transactions } from '../../../db/schema';
-import { matchSearchText } from '../../../db/search';
+import { matchEveryWord, matchSearchText } from '../../../db/search';
 import type { Appraisal, ItemLine } from '../../../types/records';
 
 export const APPRAISAL_FILTERS = ['open', 'draft', 'quoted', 'declined'] as const;
@@ -34,15 +34,18 @@ export interface DailyTotal {
   total: number;
 }
 
-/** Matches the number, the joined customer, and the names and serial numbers of the lines. */
-function matchAppraisal(searchQuery: string): SQL | undefined {
-  const lineSearchText = sql`(
-    SELECT group_concat(${itemLines.searchText}, ' ') FROM ${itemLines}
-    WHERE ${itemLines.appraisalId} = ${appraisals.id} AND ${itemLines.deletedAt} IS NULL
-  )`;
-  return matchSearchText(
-    sql`(replace(${appraisals.number}, '-', '') || ' ' || coalesce(${customers.searchText}, '') || ' ' || coalesce(${lineSearchText}, ''))`,
-    searchQuery,
+/** Matches the number, the customer, and the names and serial numbers of the lines. */
+function matchAppraisal(word: string): SQL | undefined {
+  return or(
+    matchSearchText(sql`replace(${appraisals.number}, '-', '')`, word),
+    // One scan of the customers' index costs less than a lookup for each appraisal.
+    sql`+${appraisals.customerId} IN (
+      SELECT id FROM customers AS seller WHERE deleted_at IS NULL AND ${matchSearchText(sql`seller.search_text`, word)}
+    )`,
+    sql`EXISTS (
+      SELECT 1 FROM ${itemLines} WHERE ${itemLines.appraisalId} = ${appraisals.id}
+        AND ${itemLines.deletedAt} IS NULL AND ${matchSearchText(itemLines.searchText, word)}
+    )`,
   );
 }
 
@@ -71,7 +74,7 @@ export async function listAppraisals(
         eq(appraisals.hasPurchase, false),
         isNull(appraisals.deletedAt),
         inArray(appraisals.status, isOpenFilter ? OPEN_STATUSES : [filter]),
-        matchAppraisal(searchQuery),
+        matchEveryWord(searchQuery, matchAppraisal),
       ),
     )
     .orderBy(

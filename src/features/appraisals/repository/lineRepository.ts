@@ -1,6 +1,6 @@
 import { MAX_LINE_COUNT } from '../../../constants/limits';
 import type { Executor, WriteContext } from '../../../db/database';
-import { itemLines } from '../../../db/schema';
+import { appraisals, itemLines } from '../../../db/schema';
 import { writeRecord } from '../../../db/writeRecord';
 import type { LineContent } from '../../../types/purchase';
 import type { ItemLine } from '../../../types/records';
@@ -25,6 +25,15 @@ function listLineStates(
     .orderBy(itemLines.lineIndex, itemLines.id);
 }
 
+async function getTotal(db: Executor, appraisalId: string): Promise<number> {
+  const row = await db
+    .select({ total: appraisals.total })
+    .from(appraisals)
+    .where(eq(appraisals.id, appraisalId))
+    .get();
+  return row?.total ?? 0;
+}
+
 /** Runs `write` on an editable appraisal. Raising the total above the cap throws, which rolls the write back. */
 async function writeLine(
   context: WriteContext,
@@ -34,7 +43,7 @@ async function writeLine(
   const appraisal = await getAppraisal(context.db, appraisalId);
   assertEditable(appraisal);
   await write();
-  const { total } = await getAppraisal(context.db, appraisalId);
+  const total = await getTotal(context.db, appraisalId);
   if (total > appraisal.total) assertTotalWithinCap(total);
 }
 

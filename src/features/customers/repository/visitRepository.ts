@@ -1,6 +1,7 @@
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
 import type { DocumentType } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
+import { matchIds } from '../../../db/matchIds';
 import { FIRST_PAGE } from '../../../db/paging';
 import { customers, idVerifications, transactions } from '../../../db/schema';
 import { matchSearchText } from '../../../db/search';
@@ -20,22 +21,32 @@ export interface Seller {
   lastVisit: Visit | null;
 }
 
-/** A voided purchase counts, because the seller came and showed a document. */
-export async function findLastVisit(db: Executor, customerId: string): Promise<Visit | null> {
-  const [visit] = await db
-    .select({ completedAt: sql<string>`${transactions.completedAt}`, docType: idVerifications.docType })
+/** Returns the visits by customer id. A voided purchase counts, because the seller came and showed a document. */
+async function getLastVisits(db: Executor, customerIds: string[]): Promise<Map<string, Visit>> {
+  // SQLite takes the other columns of a group from the row that holds its max().
+  const rows = await db
+    .select({
+      customerId: transactions.customerId,
+      completedAt: max(transactions.completedAt).mapWith(String),
+      docType: idVerifications.docType,
+    })
     .from(transactions)
     .innerJoin(idVerifications, eq(idVerifications.transactionId, transactions.id))
-    .where(and(eq(transactions.customerId, customerId), isNotNull(transactions.completedAt)))
-    .orderBy(desc(transactions.completedAt))
-    .limit(1);
-  return visit ?? null;
+    .where(and(matchIds(transactions.customerId, customerIds), isNotNull(transactions.completedAt)))
+    .groupBy(transactions.customerId);
+  return new Map(rows.map(({ customerId, ...visit }) => [customerId, visit]));
 }
 
-function attachLastVisits(db: Executor, rows: Customer[]): Promise<Seller[]> {
-  return Promise.all(
-    rows.map(async (customer) => ({ customer, lastVisit: await findLastVisit(db, customer.id) })),
+export async function findLastVisit(db: Executor, customerId: string): Promise<Visit | null> {
+  return (await getLastVisits(db, [customerId])).get(customerId) ?? null;
+}
+
+async function attachLastVisits(db: Executor, rows: Customer[]): Promise<Seller[]> {
+  const visits = await getLastVisits(
+    db,
+    rows.map(({ id }) => id),
   );
+  return rows.map((customer) => ({ customer, lastVisit: visits.get(customer.id) ?? null }));
 }
 
 async function listRecentCustomers(db: Executor, query: string, limit: number): Promise<Customer[]> {

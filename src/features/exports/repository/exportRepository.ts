@@ -51,12 +51,18 @@ const CURSOR_COLUMNS = {
   completedDate: sql<string>`${transactions.completedDate}`,
   completedAt: sql<string>`${transactions.completedAt}`,
 };
-/** The number of entries that `buildJournalEntries` returns for a transaction. */
-const JOURNAL_ENTRY_COUNT = sql`(
-  select count(distinct line.value ->> 'taxExempt')
-  from json_each(${transactions.snapshot}, '$.lines') as line
-  where line.value ->> 'unitPrice' > 0
-)`;
+/**
+ * The number of entries that `buildJournalEntries` returns for a transaction. Parsing the snapshot is slow, and
+ * needed only when a line is tax-exempt.
+ */
+const JOURNAL_ENTRY_COUNT = sql`case
+  when ${transactions.snapshot} glob '*"taxExempt":true*' then (
+    select count(distinct line.value ->> 'taxExempt')
+    from json_each(${transactions.snapshot}, '$.lines') as line
+    where line.value ->> 'unitPrice' > 0
+  )
+  else ${transactions.total} > 0
+end`;
 
 function matchRange({ from, to }: DateRange): SQL | undefined {
   return and(IS_COMPLETED, between(transactions.completedDate, from, to));
@@ -117,7 +123,16 @@ export function iterateJournalTransactions(
       .where(and(IS_COMPLETED, matchAfterCursor(range, lastRow)))
       .orderBy(SORT_KEY)
       .limit(BATCH_SIZE);
-    return rows.map(({ snapshot: { customer, lines }, ...row }) => ({ ...row, customer, lines }));
+    return rows.map(
+      ({ number, completedDate, completedAt, paymentMethod, snapshot: { customer, lines } }) => ({
+        number,
+        completedDate,
+        completedAt,
+        paymentMethod,
+        customer,
+        lines,
+      }),
+    );
   });
 }
 

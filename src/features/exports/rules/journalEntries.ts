@@ -45,9 +45,11 @@ function collapseWhitespace(text: string): string {
 }
 
 function findEncodableText(candidates: (string | null)[], options: JournalOptions): string | undefined {
-  return candidates
-    .map((text) => collapseWhitespace(text ?? ''))
-    .find((text) => text !== '' && options.isEncodable(text));
+  for (const candidate of candidates) {
+    const text = collapseWhitespace(candidate ?? '');
+    if (text !== '' && options.isEncodable(text)) return text;
+  }
+  return undefined;
 }
 
 function describeGoods([firstLine, ...otherLines]: LineContent[], options: JournalOptions): string {
@@ -79,7 +81,9 @@ export function buildJournalEntries(
       const parts = [seller, describeGoods(categoryLines, options)];
       if (taxCategory.isTaxable && !customer.invoiceNumber) parts.unshift(DEALER_EXCEPTION_LABEL);
       return {
-        ...taxCategory,
+        isTaxable: taxCategory.isTaxable,
+        amount: taxCategory.amount,
+        taxAmount: taxCategory.taxAmount,
         transactionNumber: number,
         date: completedDate.replaceAll('-', '/'),
         debitAccount: options.accounts.purchases,

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/layout/Stack';
 import { Badge } from '../../../components/ui/Badge';
-import { getRemainingQuantity, requiresDisposalRecord, type DisposableEntry } from '../rules/disposalRules';
+import type { LedgerEntry } from '../../../types/records';
+import { getRemainingQuantity, requiresDisposalRecord } from '../rules/disposalRules';
 
 /** Absent for an entry that has no disposal and needs none. */
-export function DisposalBadge({ entry }: { entry: DisposableEntry }): ReactElement | null {
+export function DisposalBadge({ entry }: { entry: LedgerEntry }): ReactElement | null {
   const { t } = useTranslation();
   const quantity = getRemainingQuantity(entry);
   const hasDisposal = entry.disposedQuantity > 0;

@@ -4,15 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { useToday } from '../../../hooks/useToday';
-import {
-  buildDisposalDefaults,
-  buildDisposalSchema,
-  type DisposableEntry,
-  type DisposalForm,
-} from '../rules/disposalRules';
+import type { LedgerEntry } from '../../../types/records';
+import { buildDisposalDefaults, buildDisposalSchema, type DisposalForm } from '../rules/disposalRules';
 import { DisposalSheet } from './DisposalSheet';
 
-export function DisposalButton({ entry }: { entry: DisposableEntry }): ReactElement {
+export function DisposalButton({ entry }: { entry: LedgerEntry }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -4,12 +4,12 @@ import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
-import type { Disposal } from '../../../types/records';
-import { getRemainingQuantity, requiresDisposalRecord, type DisposableEntry } from '../rules/disposalRules';
+import type { Disposal, LedgerEntry } from '../../../types/records';
+import { getRemainingQuantity, requiresDisposalRecord } from '../rules/disposalRules';
 import { DisposalCard } from './DisposalCard';
 
 interface DisposalSectionProps {
-  entry: DisposableEntry;
+  entry: LedgerEntry;
   disposals: Disposal[];
 }
 

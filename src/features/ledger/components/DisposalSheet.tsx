@@ -16,6 +16,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { MessageKey } from '../../../i18n/resources';
 import { useToast } from '../../../providers/ToastProvider';
 import { OccupationField } from '../../customers/components/OccupationField';
+import type { LedgerEntry } from '../../../types/records';
 import { recordDisposal } from '../repository/disposalRepository';
 import {
   EMPTY_COUNTERPARTY,
@@ -23,12 +24,11 @@ import {
   getRemainingQuantity,
   getSellerFields,
   requiresDisposalRecord,
-  type DisposableEntry,
   type DisposalForm,
 } from '../rules/disposalRules';
 
 interface DisposalSheetProps {
-  entry: DisposableEntry;
+  entry: LedgerEntry;
   /** Owned by the caller, so that the input survives a dismissal of the sheet. */
   form: UseFormReturn<DisposalForm>;
   onClose: () => void;

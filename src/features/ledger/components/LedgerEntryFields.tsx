@@ -6,13 +6,13 @@ import { Amount } from '../../../components/ui/Amount';
 import { Badge } from '../../../components/ui/Badge';
 import { LabeledValue } from '../../../components/ui/LabeledValue';
 import { Text } from '../../../components/ui/Text';
+import type { LedgerEntry } from '../../../types/records';
 import { joinDetails } from '../rules/describeCounterparty';
-import type { DisposableEntry } from '../rules/disposalRules';
 import { CounterpartyValue } from './CounterpartyValue';
 import { DisposalBadge } from './DisposalBadge';
 
 interface LedgerEntryFieldsProps {
-  entry: DisposableEntry;
+  entry: LedgerEntry;
   /** Truncates the features and serial number after this many lines. */
   descriptionLineCount?: number;
 }

@@ -1,7 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor, WriteContext } from '../../../db/database';
 import { matchIds } from '../../../db/matchIds';
-import { disposals, ledgerEntries } from '../../../db/schema';
+import { disposals, HAS_EXCESS_DISPOSAL, ledgerEntries } from '../../../db/schema';
 import { writeRecord } from '../../../db/writeRecord';
 import type { Disposal, LedgerEntry } from '../../../types/records';
 import { toJapanDate } from '../../../utils/japanTime';
@@ -65,23 +65,11 @@ export async function recordReturns(context: WriteContext, transactionId: string
 export async function findExcessDisposalEntry(
   db: Executor,
 ): Promise<Pick<LedgerEntry, 'id' | 'name'> | null> {
-  const totals = db
-    .select({
-      ledgerEntryId: disposals.ledgerEntryId,
-      disposedQuantity: sql<number>`sum(${disposals.quantity})`.as('disposed_quantity'),
-    })
-    .from(disposals)
-    .where(eq(disposals.voided, false))
-    .groupBy(disposals.ledgerEntryId)
-    .having(sql`count(*) > 1`)
-    .as('totals');
   const [entry] = await db
     .select({ id: ledgerEntries.id, name: ledgerEntries.name })
-    .from(totals)
-    .crossJoin(ledgerEntries)
-    .where(
-      sql`${ledgerEntries.id} = ${totals.ledgerEntryId} AND ${totals.disposedQuantity} > ${ledgerEntries.quantity}`,
-    )
+    .from(ledgerEntries)
+    .where(HAS_EXCESS_DISPOSAL)
+    .orderBy(ledgerEntries.id)
     .limit(1);
   return entry ?? null;
 }

@@ -1,9 +1,9 @@
-import { and, between, count, desc, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { Category } from '../../../constants/enums';
 import type { Executor } from '../../../db/database';
 import type { Page } from '../../../db/paging';
-import { ledgerEntries, REQUIRES_DISPOSAL_RECORD } from '../../../db/schema';
-import { matchSearchText } from '../../../db/search';
+import { IS_UNDISPOSED, ledgerEntries } from '../../../db/schema';
+import { matchEveryWord, matchSearchText } from '../../../db/search';
 import type { LedgerEntry } from '../../../types/records';
 import { AppError } from '../../../utils/AppError';
 import { getMonthRange } from '../../../utils/japanTime';
@@ -18,7 +18,6 @@ export interface LedgerCriteria {
 }
 
 export interface LedgerListItem extends LedgerEntry {
-  disposedQuantity: number;
   latestCorrectionText: string | null;
 }
 
@@ -27,15 +26,8 @@ export interface LedgerTotal {
   total: number;
 }
 
-/** The quantity of the outer query's entry that non-voided disposals cover. */
-const DISPOSED_QUANTITY = sql<number>`(
-  SELECT coalesce(sum(disposals.quantity), 0) FROM disposals
-  WHERE disposals.ledger_entry_id = ledger_entries.id AND disposals.voided = 0
-)`;
-
 const LIST_COLUMNS = {
   ...getTableColumns(ledgerEntries),
-  disposedQuantity: DISPOSED_QUANTITY,
   latestCorrectionText: sql<string | null>`(
     SELECT text FROM ledger_corrections WHERE ledger_entry_id = ledger_entries.id
     ORDER BY created_at DESC LIMIT 1
@@ -43,16 +35,12 @@ const LIST_COLUMNS = {
 };
 
 /** Compares `rowid`, which every index holds, so that the outer query needs no table row. */
-function matchCorrectionText(word: string): SQL | undefined {
-  const condition = matchSearchText(sql`correction.search_text`, word);
-  return (
-    condition &&
-    sql`ledger_entries.rowid IN (
-      SELECT entry.rowid FROM ledger_corrections AS correction
-      CROSS JOIN ledger_entries AS entry ON entry.id = correction.ledger_entry_id
-      WHERE ${condition}
-    )`
-  );
+function matchCorrectionText(word: string): SQL {
+  return sql`ledger_entries.rowid IN (
+    SELECT entry.rowid FROM ledger_corrections AS correction
+    CROSS JOIN ledger_entries AS entry ON entry.id = correction.ledger_entry_id
+    WHERE ${matchSearchText(sql`correction.search_text`, word)}
+  )`;
 }
 
 /** Reads only indexed columns of `ledger_entries`, so rows that do not match are never loaded. */
@@ -62,16 +50,10 @@ export function matchLedgerCriteria(criteria: LedgerCriteria): SQL | undefined {
   return and(
     range ? between(ledgerEntries.date, range.from, range.to) : undefined,
     category === 'all' ? undefined : eq(ledgerEntries.category, category),
-    ...searchQuery
-      .split(/\s+/)
-      .map((word) => or(matchSearchText(ledgerEntries.searchText, word), matchCorrectionText(word))),
-    isUndisposedOnly
-      ? and(
-          REQUIRES_DISPOSAL_RECORD,
-          eq(ledgerEntries.voided, false),
-          gt(ledgerEntries.quantity, DISPOSED_QUANTITY),
-        )
-      : undefined,
+    matchEveryWord(searchQuery, (word) =>
+      or(matchSearchText(ledgerEntries.searchText, word), matchCorrectionText(word)),
+    ),
+    isUndisposedOnly ? IS_UNDISPOSED : undefined,
   );
 }
 

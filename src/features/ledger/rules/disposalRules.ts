@@ -11,8 +11,6 @@ const MAX_AGE = 120;
 /** The stored age of a counterparty who gave none. */
 export const UNKNOWN_AGE = 0;
 
-export type DisposableEntry = LedgerEntry & { disposedQuantity: number };
-
 const fieldsSchema = z.object({
   kind: z.enum(DISPOSAL_KINDS),
   date: z.iso.date(),
@@ -32,7 +30,7 @@ export function requiresDisposalRecord({ category, price }: LedgerEntry): boolea
 }
 
 /** Negative when the disposals merged from several devices exceed the purchased quantity. */
-export function getRemainingQuantity(entry: DisposableEntry): number {
+export function getRemainingQuantity(entry: LedgerEntry): number {
   return entry.quantity - entry.disposedQuantity;
 }
 
@@ -46,7 +44,7 @@ export function getSellerFields({ counterpartySnapshot }: LedgerEntry): Counterp
 }
 
 /** Covers the remaining quantity: a return to the seller for a voided entry, otherwise a sale. */
-export function buildDisposalDefaults(entry: DisposableEntry, today: string): DisposalForm {
+export function buildDisposalDefaults(entry: LedgerEntry, today: string): DisposalForm {
   return {
     kind: entry.voided ? 'return' : 'sale',
     date: getLatestDisposalDate(entry, today),
@@ -60,7 +58,7 @@ function isIntegerUpTo(text: string, maximum: number): boolean {
   return value !== null && value >= 1 && value <= maximum;
 }
 
-export function buildDisposalSchema(entry: DisposableEntry, today: string): typeof fieldsSchema {
+export function buildDisposalSchema(entry: LedgerEntry, today: string): typeof fieldsSchema {
   return fieldsSchema.superRefine((form, context) => {
     const addIssue = (field: keyof DisposalForm, message: MessageKey): void =>
       context.addIssue({ code: 'custom', path: [field], message });
