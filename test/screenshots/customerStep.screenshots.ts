@@ -15,6 +15,7 @@ captureScreens('customer step', async ({ open, press, typeText, getField, getTex
   await capture('customer-step-my-number');
 
   await press(t('customerStep.change'));
+  await getText(t('customerStep.choice.find')).waitFor();
   await capture('customer-step-choice');
   await press(new RegExp(t('customerStep.choice.find')));
   await capture('customer-step-picker');

@@ -15,7 +15,8 @@ captureScreens('customers', async ({ open, press, typeText, getText, capture, t 
   await capture('customers-delete-blocked');
 });
 
-captureScreens('new customer', async ({ open, press, typeText, getField, setFaults, capture, t }) => {
+captureScreens('new customer', async (app) => {
+  const { open, press, typeText, getField, getText, setFaults, capture, t } = app;
   await open('emptyShop');
   await press(t('common.tabs.customers'), 'tab');
   await capture('customers-empty');
@@ -33,5 +34,6 @@ captureScreens('new customer', async ({ open, press, typeText, getField, setFaul
   await capture('customers-delete-confirmation');
   await setFaults({ failingSqlPattern: 'order by "customers"' });
   await press(t('common.delete'));
+  await getText(t('common.retry')).waitFor();
   await capture('customers-error');
 });

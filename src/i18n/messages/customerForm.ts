@@ -43,7 +43,7 @@ export const customerForm = defineMessages({
     year: '生まれ年',
     month: '月',
     day: '日',
-    yearPlaceholder: '1980・昭和55',
+    yearPlaceholder: '1980・S55',
     occupationPlaceholder: '下から選ぶか入力',
     required: {
       name: '氏名を入力してください',

@@ -56,7 +56,7 @@ export const customers = defineMessages({
     count_other: '{{count}}名',
     warning: '要注意',
     empty: {
-      title: 'お客様はまだ登録されていません',
+      title: 'お客様はまだいません',
       message: '買取の際に登録したお客様がここに表示されます。先に登録しておくこともできます。',
     },
     detail: {

@@ -32,8 +32,9 @@ export function AppraisalsScreen(): ReactElement {
   const list = useAppraisalList({ filter, searchQuery });
   const { startAppraisal, openAppraisal, confirmDeletion } = useAppraisalListActions();
   const isSearching = searchQuery.trim() !== '';
-  const isFiltered = isSearching || filter !== 'open';
-  const hasFloatingButton = isFiltered || Boolean(list.error) || Boolean(list.data?.length);
+  const hasFloatingButton = Boolean(list.error) || Boolean(list.data?.length);
+  const sectionTitleKey =
+    filter === 'open' ? 'appraisals.waitingSection' : (`terms.appraisalStatus.${filter}` as const);
 
   function renderRow(row: AppraisalListRow, previousRow: AppraisalListRow | undefined): ReactElement {
     const isInProgress = row.status === 'converted';
@@ -42,7 +43,7 @@ export function AppraisalsScreen(): ReactElement {
       <>
         {isSectionStart && (
           <SectionTitle
-            title={t(isInProgress ? 'terms.appraisalStatus.converted' : 'appraisals.waitingSection')}
+            title={t(isInProgress ? 'terms.appraisalStatus.converted' : sectionTitleKey)}
             trailing={
               !isInProgress && (
                 <Button
@@ -68,14 +69,17 @@ export function AppraisalsScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (isSearching) return <NoResults />;
-    if (isFiltered) {
+    const newButton = <Button label={t('appraisals.new')} icon="add" onPress={startAppraisal} />;
+    if (filter !== 'open') {
       return (
         <EmptyState
           icon="funnel-outline"
           tone="neutral"
           title={t('appraisals.emptyFilter.title')}
           message={t('appraisals.emptyFilter.message')}
-        />
+        >
+          {newButton}
+        </EmptyState>
       );
     }
     return (
@@ -84,7 +88,7 @@ export function AppraisalsScreen(): ReactElement {
         title={t('appraisals.empty.title')}
         message={t('appraisals.empty.message')}
       >
-        <Button label={t('appraisals.new')} icon="add" onPress={startAppraisal} />
+        {newButton}
       </EmptyState>
     );
   }

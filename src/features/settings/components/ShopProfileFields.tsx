@@ -21,14 +21,14 @@ export function ShopProfileFields(): ReactElement {
         name="licenseNo"
         nextName="licenseAuthority"
         label={t('shop.licenseNo')}
-        placeholder="第301234567890号"
+        placeholder={t('common.example', { value: '第301234567890号' })}
         warning={hasLicenseWarning ? t('shop.licenseNoUnusual') : null}
       />
       <FormTextField
         name="licenseAuthority"
         nextName="address"
         label={t('common.optional', { label: t('shop.licenseAuthority') })}
-        placeholder="東京都公安委員会"
+        placeholder={t('common.example', { value: '東京都公安委員会' })}
       />
       <FormTextField name="address" label={t('shop.address')} multiline />
       <FormTextField

@@ -5,7 +5,7 @@ import { Column, Row } from '../../../../components/layout/Stack';
 import { Amount } from '../../../../components/ui/Amount';
 import { IconTile } from '../../../../components/ui/IconTile';
 import { Text } from '../../../../components/ui/Text';
-import { sizes } from '../../../../config/theme';
+import { sizes, spacing } from '../../../../config/theme';
 import { CATEGORY_ICONS } from '../../../../constants/categoryIcons';
 import { useLanguage } from '../../../../hooks/useLanguage';
 import { formatYen } from '../../../../utils/formatYen';
@@ -33,7 +33,7 @@ export function LineSummary({ values }: { values: LineFields }): ReactElement {
         >
           {values.name || t('editor.unnamedItem')}
         </Text>
-        <Row isWrapping justify="space-between" gap="none">
+        <Row isWrapping justify="space-between" gap="none" style={styles.priceRow}>
           <Text variant="caption" color="muted">
             {values.withdrawn
               ? t('editor.withdrawn')
@@ -46,4 +46,7 @@ export function LineSummary({ values }: { values: LineFields }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ withdrawn: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  priceRow: { columnGap: spacing.sm },
+  withdrawn: { textDecorationLine: 'line-through' },
+});
