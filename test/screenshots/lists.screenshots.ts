@@ -7,6 +7,8 @@ captureScreens('appraisal list and ledger', async ({ open, press, typeText, getC
   await getControl(/山田 花子/).click({ delay: 800 });
   await capture('appraisals-delete');
   await press(t('common.cancel'));
+  await press(t('common.edit'));
+  await capture('appraisals-edit');
   await typeText(t('appraisals.search'), 'zzz');
   await capture('appraisals-no-results');
   await press(t('common.tabs.ledger'), 'tab');
@@ -17,6 +19,7 @@ captureScreens('appraisal list and ledger', async ({ open, press, typeText, getC
 
 captureScreens('empty and failed lists', async ({ open, press, setFaults, getText, capture, t }) => {
   await open('emptyShop');
+  await getText(t('appraisals.empty.title')).waitFor();
   await capture('appraisals-empty');
   await press(t('terms.appraisalStatus.declined'), 'radio');
   await getText(t('appraisals.emptyFilter.title')).waitFor();

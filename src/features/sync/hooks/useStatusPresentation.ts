@@ -20,7 +20,7 @@ const APPEARANCES: Record<SyncStatus, { icon: IconName; tone: Tone }> = {
   failed: { icon: 'alert-circle-outline', tone: 'error' },
 };
 
-interface StatusPresentation {
+interface SyncStatusDetails {
   status: SyncStatus;
   isFailure: boolean;
   icon: IconName;
@@ -31,7 +31,7 @@ interface StatusPresentation {
   action: { label: string; isRunning: boolean; onPress: () => unknown };
 }
 
-export function useStatusPresentation(): StatusPresentation {
+export function useStatusPresentation(): SyncStatusDetails {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const engine = useSyncEngine();
