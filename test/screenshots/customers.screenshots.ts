@@ -28,6 +28,7 @@ captureScreens('new customer', async (app) => {
   await getField(t('customers.edit.warning')).click();
   await capture('customers-edit-staff-fields');
   await press(t('common.save'));
+  await getText(t('customers.detail.noPurchases')).waitFor();
   await capture('customers-detail-warning');
   await press(t('common.moreActions'));
   await press(t('customers.delete.action'));
