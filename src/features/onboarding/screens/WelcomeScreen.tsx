@@ -7,7 +7,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { ChoiceCard } from '../../../components/ui/ChoiceCard';
 import { LanguageChips } from '../../../components/ui/LanguageChips';
-import { LogoMark } from '../../../components/ui/LogoMark';
+import { MekikiLogo } from '../../../components/ui/MekikiLogo';
 import { Text } from '../../../components/ui/Text';
 import type { DeviceRole } from '../../../constants/enums';
 import { useAction } from '../../../hooks/useAction';
@@ -31,7 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Page
       header={
-        <HeaderPanel title={t('common.appName')} leading={<LogoMark size={64} />}>
+        <HeaderPanel title={t('common.appName')} leading={<MekikiLogo size={64} />}>
           <Text color="onPanelMuted">{t('onboarding.tagline')}</Text>
           <LanguageChips
             value={language}

@@ -6,7 +6,7 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { Card } from '../../../components/ui/Card';
 import type { IconName } from '../../../components/ui/Icon';
 import { IconTile } from '../../../components/ui/IconTile';
-import { LogoMark } from '../../../components/ui/LogoMark';
+import { MekikiLogo } from '../../../components/ui/MekikiLogo';
 import { SettingsGroup } from '../../../components/ui/SettingsGroup';
 import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { Text } from '../../../components/ui/Text';
@@ -36,7 +36,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   return (
     <Screen title={t('settings.about.title')}>
       <Column gap="xs" align="center" style={styles.identity}>
-        <LogoMark size={72} />
+        <MekikiLogo size={72} />
         <Text variant="tabTitle" color="onPanel">
           {t('common.appName')}
         </Text>

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../../config/theme';
 
 /** A loupe over a price tag, for a teal ground. */
-export function LogoMark({ size }: { size: number }): ReactElement {
+export function MekikiLogo({ size }: { size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" fill="none" aria-hidden>
       <Path
