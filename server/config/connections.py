@@ -8,7 +8,8 @@ from config.environment import env
 def build_databases(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
     # Under ASGI each request has its own thread, so only a pool reuses connections.
-    database.setdefault("OPTIONS", {})["pool"] = {"min_size": 1, "max_size": 10, "timeout": 5}
+    # `max_size` lets 20 devices sync at once, since a push holds its connection while it waits for the lock.
+    database.setdefault("OPTIONS", {})["pool"] = {"min_size": 1, "max_size": 24, "timeout": 5}
     database["CONN_HEALTH_CHECKS"] = True
     return {"default": database}
 

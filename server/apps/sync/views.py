@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 from apps.core.errors import ApiError, error_responses
 from apps.core.fields import format_instant
 from apps.devices.authentication import get_request_device
+from apps.sync.compression import enable_page_compression
 from apps.sync.constants import MAX_PUSH_CHANGE_COUNT
 from apps.sync.renderers import PageRenderer
 from apps.sync.schemas.protocol import EntitlementCount, SyncEnvelope, SyncRequest, SyncResponse
@@ -46,7 +47,7 @@ class SyncView(APIView):
         page = exchange_changes(
             device=get_request_device(request), since=request.data["since"], changes=request.data["changes"]
         )
-        return Response(
+        response = Response(
             {
                 "changes": page.changes,
                 "serverTime": format_instant(timezone.now()),
@@ -55,6 +56,9 @@ class SyncView(APIView):
                 "remainingCount": page.remaining_count,
             }
         )
+        if page.has_more:
+            enable_page_compression(request, response)
+        return response
 
 
 class EntitlementCountView(APIView):

@@ -18,6 +18,7 @@ def recreate_customers(*, batch: Batch) -> None:
     absent_ids = stored_ids - {str(customer_id) for customer_id in live_ids}
 
     stored_tombstones = ENTITIES["customer"].read_records(absent_ids)
+    # `save_batch` updates the rows that `batch.stored` names, and inserts the others.
     batch.stored["customer"] |= stored_tombstones
     tombstones = {
         customer["id"]: customer

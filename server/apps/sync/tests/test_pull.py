@@ -1,3 +1,5 @@
+import gzip
+import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -54,6 +56,14 @@ def test_pages_are_bounded_and_never_empty(
         pages.append(sync_changes(child_client, since=pages[-1]["cursor"]))
     assert [page["remainingCount"] for page in pages] == expected_remaining_counts
     assert [change for page in pages for change in page["changes"]] == changes
+
+
+def test_a_full_page_is_compressed_once(parent_client, child_client, monkeypatch):
+    monkeypatch.setattr("apps.sync.selectors.MAX_PAGE_CHANGE_COUNT", 3)
+    sync_changes(parent_client, changes := build_change_per_entity())
+    response = child_client.post("/sync", {"since": None, "changes": []}, HTTP_ACCEPT_ENCODING="gzip")
+    assert response["Content-Encoding"] == "gzip"
+    assert json.loads(gzip.decompress(response.content))["changes"] == changes[:3]
 
 
 def test_the_cursor_of_an_empty_server_stays_valid(parent_client, child_client):

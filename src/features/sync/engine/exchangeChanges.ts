@@ -43,6 +43,7 @@ const CLOCK_OFFSET_TOLERANCE_MS = 2000;
 /** A push up to this JSON length is not split after a timeout, because its size is not the cause. */
 const MIN_SPLIT_JSON_LENGTH = 200_000;
 const PAYLOAD_TOO_LARGE = 413;
+const REQUEST_DISPATCH_MS = 5;
 
 /** Never rejects, so that the request can stay unawaited while the database is in use. */
 async function sendBatch(
@@ -86,7 +87,11 @@ async function runPipeline(options: ExchangeOptions, limits: PushLimits): Promis
       const { page } = result;
       const pushedEntries = result.batch.entries;
       const isLastPage = !page.hasMore && batch.entries.length === 0;
-      if (!isLastPage) request = sendBatch(options, page.cursor, batch);
+      if (!isLastPage) {
+        request = sendBatch(options, page.cursor, batch);
+        // Storing the page blocks the event loop, which must first dispatch the request for the two to overlap.
+        await new Promise((resolve) => setTimeout(resolve, REQUEST_DISPATCH_MS));
+      }
 
       if (isFirstPage && Math.abs(result.clockOffsetMs - clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) {
         await database.write(({ db }) => setClockOffset(db, result.clockOffsetMs));

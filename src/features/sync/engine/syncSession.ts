@@ -7,6 +7,7 @@ import { refreshDevices } from '../repository/deviceRepository';
 import { exchangeChanges } from './exchangeChanges';
 import { observeLocalWrites } from './localWrites';
 import { createPhotoTransfers } from './photoTransfers';
+import { createPullThrottle } from './pullThrottle';
 import { createSerialTask } from './serialTask';
 import { getFailureStatus, translateRequestError } from './syncErrors';
 import type { ApiRequester, SyncDependencies, SyncEngine, SyncState } from './types';
@@ -47,11 +48,12 @@ export function createSyncSession({
     shopId,
   );
   const syncTask = createSerialTask(runSync);
+  const pullThrottle = createPullThrottle(triggerSync);
   const channel = createUpdateChannel({
     socket,
     address,
     token,
-    onUpdate: triggerSync,
+    onUpdate: pullThrottle.requestPull,
     onDisconnect: handleDisconnect,
   });
   let unsubscribeFromWrites: (() => void) | undefined;
@@ -125,6 +127,7 @@ export function createSyncSession({
 
   async function runSync(): Promise<void> {
     if (signal.aborted) return;
+    pullThrottle.handleSyncStart();
     try {
       await exchangeChanges({
         database,
@@ -142,6 +145,7 @@ export function createSyncSession({
     } catch (error) {
       reportFailure(error);
     }
+    if (isAutomaticSyncEnabled()) pullThrottle.handleSyncEnd();
     scheduleSync();
   }
 
@@ -155,6 +159,7 @@ export function createSyncSession({
       unsubscribeFromWrites?.();
       unsubscribeFromWrites = undefined;
       clearTimeout(timer);
+      pullThrottle.cancel();
       channel.close();
       await Promise.all([syncTask.waitUntilIdle(), photos.waitUntilIdle()]);
     },

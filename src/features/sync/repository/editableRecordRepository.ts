@@ -66,13 +66,14 @@ export async function replaceEditableRecords(
   entity: EditableEntity,
   changes: EditableChange[],
 ): Promise<void> {
-  const rows = changes.map(({ id, fields, updatedAt }) => ({
-    ...fields,
-    ...TRIGGER_COLUMN_DEFAULTS,
-    ...deriveColumns(entity, fields as RecordFields<EditableEntity>, updatedAt),
-    id,
-    fieldTimestamps: updatedAt,
-  }));
+  const rows = changes.map(({ id, fields, updatedAt }) => {
+    const derivedColumns = deriveColumns(entity, fields as RecordFields<EditableEntity>, updatedAt);
+    // Several times as fast as object spread, which matters in a first download.
+    return Object.assign({}, fields, TRIGGER_COLUMN_DEFAULTS, derivedColumns, {
+      id,
+      fieldTimestamps: updatedAt,
+    });
+  });
   await insertRows<SQLiteTable>(db, EDITABLE_TABLES[entity], rows, buildUpsertClause(entity));
 }
 
