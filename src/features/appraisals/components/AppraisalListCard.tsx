@@ -58,6 +58,7 @@ export function AppraisalListCard({
         <RecordCard
           icon={firstLine ? CATEGORY_ICONS[firstLine.category] : 'pricetag-outline'}
           title={row.customerName || t('appraisals.noCustomer')}
+          titleLanguage={row.customerLanguage ?? undefined}
           details={[describeLines(row.activeLines, t), row.number]}
           trailing={
             <>

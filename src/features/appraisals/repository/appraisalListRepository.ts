@@ -1,5 +1,6 @@
 import { and, count, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { AppraisalStatus, TransactionStatus } from '../../../constants/enums';
+import type { Language } from '../../../constants/languages';
 import type { Executor } from '../../../db/database';
 import type { Page } from '../../../db/paging';
 import { appraisals, customers, itemLines, transactions } from '../../../db/schema';
@@ -21,6 +22,7 @@ export interface AppraisalListRow extends Pick<
   'id' | 'number' | 'status' | 'total' | 'quoteValidUntil'
 > {
   customerName: string | null;
+  customerLanguage: Language | null;
   /** Null unless this device holds the appraisal's unfinished transaction. */
   transactionStatus: TransactionStatus | null;
   activeLines: Pick<ItemLine, 'name' | 'category' | 'quantity'>[];
@@ -64,6 +66,7 @@ export async function listAppraisals(
       total: appraisals.total,
       quoteValidUntil: appraisals.quoteValidUntil,
       customerName: customers.name,
+      customerLanguage: customers.inputLang,
       transactionStatus: transactions.status,
     })
     .from(appraisals)

@@ -41,6 +41,7 @@ export function PurchaseCard({
       title={
         isCustomerHidden ? formatDate(toJapanDate(purchase.completedAt), language) : purchase.customerName
       }
+      titleLanguage={isCustomerHidden ? language : purchase.customerLanguage}
       details={[`${time} · ${t('common.itemCount', { count: purchase.itemCount })}`, purchase.number]}
       trailing={
         <>

@@ -1,5 +1,6 @@
 import { and, between, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { PaymentMethod } from '../../../constants/enums';
+import type { Language } from '../../../constants/languages';
 import type { Executor } from '../../../db/database';
 import type { Page } from '../../../db/paging';
 import { transactions } from '../../../db/schema';
@@ -16,6 +17,7 @@ export interface HistoryCriteria {
 export interface PurchaseListItem extends Pick<Transaction, 'id' | 'status' | 'paymentMethod' | 'total'> {
   number: string;
   customerName: string;
+  customerLanguage: Language;
   itemCount: number;
   completedAt: string;
   completedDate: string;
@@ -41,6 +43,7 @@ export const PURCHASE_LIST_COLUMNS = {
   total: transactions.total,
   number: sql<string>`${transactions.number}`,
   customerName: sql<string>`${transactions.customerName}`,
+  customerLanguage: sql<Language>`${transactions.snapshot} ->> '$.customer.inputLang'`,
   itemCount: sql<number>`${transactions.itemCount}`,
   completedAt: sql<string>`${transactions.completedAt}`,
   completedDate: sql<string>`${transactions.completedDate}`,
