@@ -31,7 +31,7 @@ export function DateField(props: DateFieldProps): ReactElement {
         onPress={() => setIsOpen(true)}
         style={[controlStyles.box, styles.control, Boolean(fieldProps.error) && controlStyles.invalid]}
       >
-        <Text variant="input" style={styles.value}>
+        <Text variant="input" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
           {formattedValue}
         </Text>
         <Icon name="calendar-outline" size={18} color="secondary" />
@@ -55,6 +55,6 @@ export function DateField(props: DateFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   value: { flex: 1 },
 });
