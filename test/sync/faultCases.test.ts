@@ -90,8 +90,8 @@ test('an offline purchase and drafts arrive with the customer whom the parent de
 
   const records = await parent.readSyncedRecords();
   expect(records.purchases).toMatchObject([{ customerId }]);
-  expect(records.customers).toMatchObject([{ id: customerId, name: '山田 花子', deletedAt: null }]);
-  expect(records.appraisals.filter(({ status }) => status === 'draft')).toHaveLength(2);
+  expect(records.customer).toMatchObject([{ id: customerId, name: '山田 花子', deletedAt: null }]);
+  expect(records.appraisal.filter(({ status }) => status === 'draft')).toHaveLength(2);
   expect(await child.readSyncedRecords()).toEqual(records);
 });
 
@@ -103,7 +103,7 @@ test('a child that is reinstalled under the same name on the same day repeats no
   await reinstalledChild.database.write((context) => seedPurchase(context));
   await syncDevices(reinstalledChild, parent);
 
-  const { purchases, appraisals } = await parent.readSyncedRecords();
+  const { purchases, appraisal: appraisals } = await parent.readSyncedRecords();
   expect(new Set([...purchases, ...appraisals].map(({ number }) => number)).size).toBe(4);
 });
 
@@ -112,12 +112,12 @@ test('a later edit wins although its clock is an hour slow', async () => {
   child.clockSkewMs = -HOUR_MS;
   await parent.database.write((context) => seedAppraisal(context, { lines: [{ unitPrice: 5000 }] }));
   await syncDevices(parent, child);
-  const [{ id, appraisalId }] = (await child.readSyncedRecords()).itemLines;
+  const [{ id, appraisalId }] = (await child.readSyncedRecords()).itemLine;
   await child.database.write((context) => updateLine(context, appraisalId, id, { unitPrice: 6000 }));
   await syncDevices(child, parent);
 
   for (const device of [parent, child])
-    expect((await device.readSyncedRecords()).itemLines).toMatchObject([{ unitPrice: 6000 }]);
+    expect((await device.readSyncedRecords()).itemLine).toMatchObject([{ unitPrice: 6000 }]);
 });
 
 test('a purchase returns to a server that is restored from an older backup', async () => {
