@@ -47,7 +47,7 @@ function waitForAddress(uvicorn: ChildProcess) {
 }
 
 export function extractSetupCode(output: string) {
-  return /Setup code: (\d{6})/.exec(output)![1];
+  return /Setup code: (\d{6})/.exec(output)![1]!;
 }
 
 /** Starts the real server on loopback, with a new PostgreSQL database that `stop` drops. */
