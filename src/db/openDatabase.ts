@@ -2,11 +2,16 @@ import type { Services } from '../services/types';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
 
-/** A negative `cache_size` is in KiB. SQLite's default of 2 MB is smaller than the indexes that searches revisit. */
+/**
+ * A negative `cache_size` is in KiB; the default of 2 MB is smaller than the indexes that searches revisit.
+ * With the default `wal_autocheckpoint` of 1,000 pages, every page of a first sync would be written twice.
+ */
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA temp_store = MEMORY;
   PRAGMA foreign_keys = ON;
   PRAGMA recursive_triggers = ON;
 `;
