@@ -1,7 +1,9 @@
 import os
+from importlib import import_module
 from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
@@ -22,4 +24,6 @@ websocket_routes: list[Any] = [
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_routes)})
 
+# Each worker would otherwise import the views and build their schemas during its first request.
+import_module(settings.ROOT_URLCONF)
 configure_garbage_collection()

@@ -78,12 +78,17 @@ export async function startShopServer({
     '--port',
     '0',
     '--no-access-log',
+    '--workers',
+    settings === 'production' ? '3' : '1',
   ];
   const uvicorn = spawn(python, ['-m', 'uvicorn', ...uvicornArguments], {
     ...options,
     stdio: ['ignore', 'ignore', 'pipe'],
+    detached: true,
   });
-  process.once('exit', () => uvicorn.kill('SIGKILL'));
+  // The process group includes the workers.
+  const killUvicorn = () => uvicorn.exitCode === null && process.kill(-uvicorn.pid!, 'SIGKILL');
+  process.once('exit', killUvicorn);
   const [address] = await Promise.all([waitForAddress(uvicorn), runCommand('migrate')]);
 
   return {
@@ -92,7 +97,8 @@ export async function startShopServer({
     createSetupCode: async () =>
       extractSetupCode(await runCommand('create_setup_code', '--address', address)),
     async stop() {
-      uvicorn.kill('SIGKILL');
+      process.off('exit', killUvicorn);
+      killUvicorn();
       worker.stdin!.end();
       await once(worker, 'exit');
       rmSync(dataDirectory, { recursive: true, force: true });
