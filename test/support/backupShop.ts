@@ -34,15 +34,13 @@ export async function seedBackupShop(database: Database, services: Services) {
         voided: false,
       },
     });
-    await db
-      .insert(ledgerCorrections)
-      .values({
-        id: 'correction',
-        ledgerEntryId: entry.id,
-        text: '紺',
-        searchText: '紺',
-        createdAt: now.toISOString(),
-      });
+    await db.insert(ledgerCorrections).values({
+      id: 'correction',
+      ledgerEntryId: entry.id,
+      text: '紺',
+      searchText: '紺',
+      createdAt: now.toISOString(),
+    });
     await seedPurchase(context, { voidReason: '入力誤り' });
     await seedUnfinishedPurchase(context, 'consented', { signaturePng: SIGNATURE_PNG });
     await db.insert(verificationDrafts).values({
