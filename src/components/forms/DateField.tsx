@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../providers/RuntimeContext';
@@ -8,6 +8,9 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { controlStyles, Field, type FieldProps } from './Field';
+
+/** Below this width, in units of the text scale, the icon gives its space to the date. */
+const MIN_WIDTH_FOR_ICON = 350;
 
 interface DateFieldProps extends FieldProps {
   value: string;
@@ -21,6 +24,7 @@ export function DateField(props: DateFieldProps): ReactElement {
   const { value, onChange, minimumDate = '2000-01-01', maximumDate = '2099-12-31', ...fieldProps } = props;
   const { DatePicker } = useServices().views;
   const language = useLanguage();
+  const { width, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const formattedValue = formatDate(value, language);
   return (
@@ -31,10 +35,12 @@ export function DateField(props: DateFieldProps): ReactElement {
         onPress={() => setIsOpen(true)}
         style={[controlStyles.box, styles.control, Boolean(fieldProps.error) && controlStyles.invalid]}
       >
-        <Text variant="input" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        <Text variant="input" style={styles.value}>
           {formattedValue}
         </Text>
-        <Icon name="calendar-outline" size={18} color="secondary" />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <Icon name="calendar-outline" size={18} color="secondary" />
+        )}
       </Touchable>
       {isOpen && (
         <DatePicker
